@@ -1,0 +1,16 @@
+import { promisify } from 'node:util';
+import express from 'express';
+import type { BodyParser } from './route.js';
+
+const DEFAULT_MAX_BYTES = 256 * 1024;
+
+export function createJsonParser(maxBytes = DEFAULT_MAX_BYTES): BodyParser {
+  const readJson = promisify(express.json({ limit: maxBytes }));
+  return {
+    contentType: 'application/json',
+    async parseBody(request, response) {
+      await readJson(request, response);
+      return request.body ?? {};
+    },
+  };
+}

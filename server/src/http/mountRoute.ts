@@ -1,0 +1,38 @@
+import type { Express } from 'express';
+import { MINUTE_MS } from '../clock.js';
+import type { Context } from '../context.js';
+import { authorizeRequest } from './access.js';
+import { createJsonParser } from './bodyParser.js';
+import { enforceRateLimit } from './rateLimit.js';
+import { getSuccessStatus, RawResponse, type Route } from './route.js';
+import { parseInput } from './validation.js';
+
+/** Each request passes the access check, the rate limit and validation, then the handler. */
+export function mountRoute(app: Express, route: Route, context: Context): void {
+  const status = getSuccessStatus(route);
+  const bodyParser = route.bodyParser ?? createJsonParser();
+  const writeLimit = { name: 'write', max: context.config.WRITES_PER_MINUTE, windowMs: MINUTE_MS };
+  const rateLimit = route.rateLimit ?? (route.method === 'get' ? undefined : writeLimit);
+
+  app[route.method](route.path, async (request, response) => {
+    const viewer =
+      route.access === 'public' ? null : await authorizeRequest(context, request, route.access);
+    if (viewer) response.setHeader('Cache-Control', 'no-store');
+    if (viewer && rateLimit) await enforceRateLimit(context.database, rateLimit, viewer.id);
+
+    const result = await route.handler({
+      request,
+      viewer,
+      params: route.params && parseInput(route.params, request.params),
+      query: route.query && parseInput(route.query, request.query),
+      headers: route.headers && parseInput(route.headers, request.headers),
+      body: route.body && parseInput(route.body, await bodyParser.parseBody(request, response)),
+      ...context,
+    });
+
+    response.status(status);
+    if (result instanceof RawResponse) await result.send(response);
+    else if (route.response) response.json(result);
+    else response.end();
+  });
+}
