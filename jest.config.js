@@ -19,6 +19,7 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.ts?(x)'],
   testPathIgnorePatterns: ['<rootDir>/test/preview/'],
+  testEnvironment: './test/support/jest/AppEnvironment.js',
   resolver: 'react-native-worklets/jest/resolver',
   // Metro bundles the source too. The CommonJS build's worklets capture all of react-native.
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },

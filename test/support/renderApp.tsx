@@ -2,7 +2,7 @@ import { act, renderAsync, screen, userEvent } from '@testing-library/react-nati
 import { App } from '../../src/App';
 import { createTestServices, type TestServices } from './createTestServices';
 import { createTranslator, type Language } from './createTranslator';
-import type { Session } from './server/accounts';
+import type { Session } from './server/startServer';
 import { startNetworkProxy } from './server/startNetworkProxy';
 
 interface RenderAppOptions {

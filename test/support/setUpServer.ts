@@ -1,11 +1,11 @@
-import { getSetupVariable } from './jest/environment';
+import { getSetupVariable } from './jest/setupVariables';
 import { startServer, type RunningServer, type TestServer } from './server/startServer';
 
 const START_TIMEOUT_MS = 600_000;
 
 /** Returns an object that is filled in before the first test of the file or `describe` block. */
 function resolveBeforeAll(getAddresses: () => Promise<TestServer>): TestServer {
-  const server: TestServer = { serverUrl: '', inboxUrl: '', databaseUrl: '' };
+  const server = {} as TestServer;
   beforeAll(async () => {
     Object.assign(server, await getAddresses());
   }, START_TIMEOUT_MS);

@@ -5,7 +5,7 @@ import { cssToReactNativeRuntimeOptions } from 'nativewind/dist/metro/common';
 import { cssToReactNativeRuntime } from 'react-native-css-interop/dist/css-to-rn';
 import { compileStylesheet } from '../../../dev/compileStylesheet';
 import { startDictionaryLauncher } from '../server/dictionaryLauncher';
-import { setSetupVariable } from './environment';
+import { setSetupVariable } from './setupVariables';
 
 declare global {
   var tearDownTestRun: (() => Promise<void>) | undefined;

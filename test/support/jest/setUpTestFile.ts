@@ -4,7 +4,7 @@ import { configure } from '@testing-library/react-native';
 import 'react-native-css-interop/dist/runtime/components';
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
 import { setUpTests } from 'react-native-reanimated';
-import { getSetupVariable } from './environment';
+import { getSetupVariable } from './setupVariables';
 
 type CompiledStyles = Parameters<typeof injectData>[0];
 

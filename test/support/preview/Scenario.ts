@@ -1,21 +1,16 @@
 import type { Page } from 'playwright-core';
 import type { Translate } from '../createTranslator';
-import type { Session } from '../server/accounts';
-import type { TestServer } from '../server/startServer';
+import type { SampleAccount, TestServer } from '../server/startServer';
 import type { NetworkControls } from './networkControls';
 import type { Variant } from './variants';
-
-/** The accounts that the sample content includes. */
-export type SampleAccount = 'member' | 'secondMember' | 'moderator' | 'banned';
 
 export interface ScenarioContext {
   page: Page;
   t: Translate;
   variant: Variant;
   network: NetworkControls;
-  /** For `callApi` and `runSql`. All scenarios and variants of a run share its database. */
+  /** For `callApi` and `runSql`. All scenarios and variants of a run share its data and sessions. */
   server: TestServer;
-  getSession: (account: SampleAccount) => Promise<Session>;
   /** Grants the location permission and sets the device's position. */
   setPosition: (position: { lat: number; lng: number }) => Promise<void>;
   /** Runs `openPicker` and answers the image picker with `count` sample images. */

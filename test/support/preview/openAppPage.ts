@@ -1,5 +1,5 @@
 import type { Browser, Page } from 'playwright-core';
-import type { Session } from '../server/accounts';
+import type { Session } from '../server/startServer';
 import type { Variant } from './variants';
 
 const ACTION_TIMEOUT_MS = 20_000;

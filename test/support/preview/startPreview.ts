@@ -3,19 +3,11 @@ import { buildPreviewBundle } from '../../../dev/preview/previewBundles';
 import { startPreviewServer } from '../../../dev/preview/startPreviewServer';
 import { createTranslator } from '../createTranslator';
 import { SAMPLE_IMAGE_PATH } from '../sampleImage';
-import { signIn, type Session } from '../server/accounts';
 import { startServer } from '../server/startServer';
 import { createNetworkControls } from './networkControls';
 import { openAppPage } from './openAppPage';
-import type { SampleAccount, Scenario, ScenarioContext } from './Scenario';
+import type { Scenario, ScenarioContext } from './Scenario';
 import type { Variant } from './variants';
-
-const SAMPLE_EMAILS: Record<SampleAccount, string> = {
-  member: 'member@example.com',
-  secondMember: 'second-member@example.com',
-  moderator: 'moderator@example.com',
-  banned: 'banned@example.com',
-};
 
 export type Preview = Awaited<ReturnType<typeof startPreview>>;
 
@@ -32,23 +24,16 @@ export async function startPreview({ dictionary = false } = {}) {
   });
   const previewServer = await startPreviewServer({ bundle, serverUrl: server.serverUrl });
 
-  // Each account signs in once, because the server limits the rate of sign-in codes.
-  const sessions: Partial<Record<SampleAccount, Promise<Session>>> = {};
-  function getSession(account: SampleAccount): Promise<Session> {
-    return (sessions[account] ??= signIn(server, SAMPLE_EMAILS[account]));
-  }
-
   async function createScenarioContext(
     scenario: Scenario,
     variant: Variant,
   ): Promise<ScenarioContext> {
-    const session = scenario.account && (await getSession(scenario.account));
+    const session = scenario.account && server.sessions[scenario.account];
     const page = await openAppPage(browser, { previewUrl: previewServer.url, variant, session });
     return {
       page,
       variant,
       server,
-      getSession,
       t: createTranslator(variant.language),
       network: createNetworkControls(page, server.serverUrl),
       async setPosition({ lat, lng }) {

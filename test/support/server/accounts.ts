@@ -2,16 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { callApi } from './callApi';
 import { runSql } from './runSql';
-import type { TestServer } from './startServer';
+import type { Session, TestServer } from './startServer';
 
 const MAIL_TIMEOUT_MS = 15_000;
 const MAIL_POLL_INTERVAL_MS = 50;
-
-/** The body of `POST /auth/verify`, which the app stores under the key `session`. */
-export interface Session {
-  token: string;
-  user: { id: string; displayName: string; email: string };
-}
 
 /** Waits for a mail to `email` and returns the code in the newest one. */
 export async function readSignInCode(server: TestServer, email: string): Promise<string> {
@@ -32,24 +26,17 @@ export async function signIn(server: TestServer, email: string): Promise<Session
   return callApi<Session>(server, 'POST /auth/verify', { body: { email, code } });
 }
 
-async function updateUser(
-  server: TestServer,
-  { token, user }: Session,
-  assignment: string,
-  values: unknown[] = [],
-): Promise<Session> {
-  await runSql(server, `UPDATE users SET ${assignment} WHERE id = $1`, [user.id, ...values]);
-  return { token, user: await callApi<Session['user']>(server, 'GET /me', { token }) };
-}
-
 export async function createMember(server: TestServer, displayName = 'Minh Anh'): Promise<Session> {
-  const session = await signIn(server, `${randomUUID()}@example.com`);
-  return updateUser(server, session, 'display_name = $2', [displayName]);
+  const { token } = await signIn(server, `${randomUUID()}@example.com`);
+  const user = await callApi<Session['user']>(server, 'PUT /me', { token, body: { displayName } });
+  return { token, user };
 }
 
 export async function createModerator(
   server: TestServer,
   displayName = 'Thu Hà',
 ): Promise<Session> {
-  return updateUser(server, await createMember(server, displayName), "role = 'moderator'");
+  const { token, user } = await createMember(server, displayName);
+  await runSql(server, "UPDATE users SET role = 'moderator' WHERE id = $1", [user.id]);
+  return { token, user: await callApi<Session['user']>(server, 'GET /me', { token }) };
 }

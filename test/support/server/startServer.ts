@@ -4,11 +4,21 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { PROJECT_ROOT } from '../../../dev/projectRoot';
 
-/** The addresses that server/dev/startIsolatedServer.ts prints. */
+/** The body of `POST /auth/verify`, which the app stores under the key `session`. */
+export interface Session {
+  token: string;
+  user: { id: string; displayName: string; email: string };
+}
+
+export type SampleAccount = 'member' | 'secondMember' | 'moderator' | 'banned';
+
+/** The values that server/dev/startIsolatedServer.ts prints. */
 export interface TestServer {
   serverUrl: string;
   inboxUrl: string;
   databaseUrl: string;
+  /** Filled in only with the `samples` option. */
+  sessions: Record<SampleAccount, Session>;
 }
 
 export interface RunningServer extends TestServer {
