@@ -1,0 +1,88 @@
+import type { Queryable } from '../../../database/pool.js';
+import { queryOptionalRow, queryRow } from '../../../database/query.js';
+import { queryPage } from '../../../http/pagination.js';
+import type { SenseCorrection } from './applyCorrection.js';
+import type { Correction, CorrectionListQuery } from './schemas.js';
+
+const CORRECTIONS_SQL = `
+  SELECT correction.id, entry.summary AS entry, sense_number AS "senseNumber", glosses,
+    previous_meanings AS "previousMeanings", meanings, note, correction.status,
+    correction.created_at AS "createdAt",
+    json_build_object(
+      'id', author.id, 'displayName', author.display_name, 'deleted', author.deleted_at IS NOT NULL
+    ) AS author
+  FROM dictionary_corrections correction
+  JOIN dictionary_entries entry ON entry.id = correction.entry_id
+  JOIN users author ON author.id = correction.author_id`;
+
+interface NewCorrection extends SenseCorrection {
+  authorId: string;
+  previousMeanings: string[];
+  note: string;
+}
+
+export function findCorrection(database: Queryable, id: string) {
+  return queryOptionalRow<Correction>(database, `${CORRECTIONS_SQL} WHERE correction.id = $1`, [
+    id,
+  ]);
+}
+
+/** Pending corrections come oldest first, decided ones newest first. */
+export function listCorrections(database: Queryable, query: CorrectionListQuery) {
+  return queryPage<Correction>(
+    database,
+    {
+      sql: `${CORRECTIONS_SQL} WHERE correction.status = $1`,
+      values: [query.status],
+      orderBy: ['createdAt', 'id'],
+      direction: query.status === 'pending' ? 'ASC' : 'DESC',
+    },
+    query,
+  );
+}
+
+/**
+ * Replaces the author's pending correction of the same sense. A changed text gets a new id, so a
+ * moderator cannot accept a text that they have not read. Returns the id.
+ */
+export async function upsertCorrection(database: Queryable, correction: NewCorrection, now: Date) {
+  const { authorId, entryId, senseNumber, glosses, previousMeanings, meanings, note } = correction;
+  const { id } = await queryRow<{ id: string }>(
+    database,
+    `INSERT INTO dictionary_corrections AS existing
+       (author_id, entry_id, sense_number, glosses, previous_meanings, meanings, note, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+     ON CONFLICT (author_id, entry_id, sense_number) WHERE status = 'pending' DO UPDATE
+     SET id = CASE WHEN existing.meanings = $6 THEN existing.id ELSE excluded.id END,
+       glosses = $4, previous_meanings = $5, meanings = $6, note = $7
+     RETURNING id`,
+    [authorId, entryId, senseNumber, glosses, previousMeanings, meanings, note, now],
+  );
+  return id;
+}
+
+/** Returns false when the correction is not pending. */
+export async function setCorrectionStatus(
+  database: Queryable,
+  id: string,
+  status: Correction['status'],
+  now: Date,
+): Promise<boolean> {
+  const { rowCount } = await database.query(
+    `UPDATE dictionary_corrections SET status = $2, decided_at = $3
+     WHERE id = $1 AND status = 'pending'`,
+    [id, status, now],
+  );
+  return rowCount === 1;
+}
+
+/** Accepted meanings are part of the dictionary, so they stay, without their note. */
+export async function deleteMemberCorrections(database: Queryable, userId: string): Promise<void> {
+  await database.query(
+    `DELETE FROM dictionary_corrections WHERE author_id = $1 AND status <> 'accepted'`,
+    [userId],
+  );
+  await database.query(`UPDATE dictionary_corrections SET note = '' WHERE author_id = $1`, [
+    userId,
+  ]);
+}

@@ -1,0 +1,9 @@
+import type { Feature } from '../feature.js';
+import { deleteMemberCorrections } from './corrections/queries.js';
+import { correctionRoutes } from './corrections/routes.js';
+import { dictionaryRoutes } from './routes.js';
+
+export const dictionaryFeature: Feature = {
+  routes: [...dictionaryRoutes, ...correctionRoutes],
+  deleteAccountData: deleteMemberCorrections,
+};
