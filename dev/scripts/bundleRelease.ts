@@ -42,6 +42,7 @@ async function bundlePlatform(platform: string): Promise<void> {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ]);
   runCommand(HERMESC_PATH, [
     '-w',
