@@ -1,12 +1,12 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import cors from 'cors';
 import type { Dependencies } from '../src/context.js';
 import { migrateDatabase } from '../src/database/migrate.js';
 import { createDependencies } from '../src/dependencies.js';
-import { listenOnPort, startServer } from '../src/server.js';
+import { listenOnPort } from '../src/server.js';
 import { createTemporaryDatabase, dropDatabase } from './databases.js';
+import { startDevServer } from './devServer.js';
 import { loadDevConfig } from './environment.js';
 import { startMailInbox } from './mailInbox.js';
 
@@ -36,8 +36,7 @@ export async function createIsolatedServer(options: IsolatedServerOptions = {}) 
     ...options.settings,
   });
   const dependencies = { ...createDependencies(config), ...options.dependencies };
-  const server = startServer(httpServer, dependencies, [cors()]);
-  server.context.socketServer.engine.use(cors());
+  const server = startDevServer(httpServer, dependencies);
 
   async function stop() {
     await server.stop();

@@ -19,7 +19,6 @@ export interface ReceivedMail {
 }
 
 interface InboxOptions {
-  smtpPort?: number;
   httpPort?: number;
   onMail?(mail: ReceivedMail): void;
 }
@@ -39,9 +38,9 @@ function renderInbox(mails: ReceivedMail[]): string {
 
 /**
  * A local SMTP server that keeps what it receives, newest first. `GET /` shows the mail as a page,
- * and `GET /messages?to=<email>` returns it as a JSON array. Ports default to free ones.
+ * and `GET /messages?to=<email>` returns it as a JSON array. `httpPort` defaults to a free port.
  */
-export async function startMailInbox({ smtpPort = 0, httpPort = 0, onMail }: InboxOptions = {}) {
+export async function startMailInbox({ httpPort = 0, onMail }: InboxOptions = {}) {
   const mails: ReceivedMail[] = [];
   const listMails = (to?: unknown) => mails.filter((mail) => !to || mail.to === to);
 
@@ -58,7 +57,7 @@ export async function startMailInbox({ smtpPort = 0, httpPort = 0, onMail }: Inb
         }, callback);
     },
   });
-  const smtpListener = smtpServer.listen(smtpPort, HOST);
+  const smtpListener = smtpServer.listen(0, HOST);
   await once(smtpListener, 'listening');
 
   const { httpServer, port } = await listenOnPort(httpPort, HOST);

@@ -11,7 +11,7 @@ test('reports a healthy server', async () => {
 test('answers an unknown route in the error format', async () => {
   await guest
     .get('/unknown')
-    .expect(404, { code: 'not_found', message: 'Route not found', fieldErrors: {} });
+    .expect(404, { code: 'not_found', message: 'No such route', fieldErrors: {} });
 });
 
 test('recovers after PostgreSQL drops every connection, including one in a transaction', async () => {

@@ -1,9 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { features } from '../features/index.js';
-import { buildOpenApiDocument } from '../http/openApi.js';
+import { buildOpenApiJson } from '../http/openApi.js';
 
-const document = buildOpenApiDocument(features.flatMap((feature) => feature.routes));
-await writeFile(
-  new URL('../../openapi.json', import.meta.url),
-  `${JSON.stringify(document, null, 2)}\n`,
-);
+const routes = features.flatMap((feature) => feature.routes);
+await writeFile(new URL('../../openapi.json', import.meta.url), buildOpenApiJson(routes));

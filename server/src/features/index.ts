@@ -1,7 +1,17 @@
+import { authFeature } from './auth/index.js';
+import { blocksFeature } from './blocks/index.js';
+import { citiesFeature } from './cities/index.js';
+import { contentFeature } from './content/index.js';
 import { dictionaryFeature } from './dictionary/index.js';
 import type { Feature } from './feature.js';
+import { forumFeature } from './forum/index.js';
 import { healthFeature } from './health/index.js';
 import { kanjiFeature } from './kanji/index.js';
+import { mediaFeature } from './media/index.js';
+import { moderationFeature } from './moderation/index.js';
+import { notificationsFeature } from './notifications/index.js';
+import { savedFeature } from './saved/index.js';
+import { usersFeature } from './users/index.js';
 import { wordsFeature } from './words/index.js';
 
 export const features: Feature[] = [
@@ -10,4 +20,14 @@ export const features: Feature[] = [
   dictionaryFeature,
   kanjiFeature,
   wordsFeature,
+  authFeature,
+  usersFeature,
+  mediaFeature,
+  citiesFeature,
+  contentFeature,
+  savedFeature,
+  blocksFeature,
+  notificationsFeature,
+  moderationFeature,
+  forumFeature,
 ];

@@ -41,7 +41,7 @@ export class ForbiddenError extends ApiError {
 
 export class NotFoundError extends ApiError {
   constructor(resourceName: string) {
-    super(404, 'not_found', `${resourceName} not found`);
+    super(404, 'not_found', `No such ${resourceName}`);
   }
 }
 

@@ -1,0 +1,87 @@
+import { randomInt } from 'node:crypto';
+import { addMilliseconds, MINUTE_MS } from '../../clock.js';
+import type { Context } from '../../context.js';
+import type { Queryable } from '../../database/pool.js';
+import { queryOptionalRow } from '../../database/query.js';
+import { ApiError, RateLimitError } from '../../http/errors.js';
+import type { Language } from '../../http/language.js';
+import { computeKeyedHash } from '../../keyedHash.js';
+import { hashEmail } from '../users/email.js';
+import { buildCodeMail } from './codeMail.js';
+
+export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const RESEND_COOLDOWN_MS = MINUTE_MS;
+const MAX_ATTEMPTS = 5;
+
+function hashCode({ config }: Context, email: string, code: string): Buffer {
+  return computeKeyedHash(config, 'code', `${email}:${code}`);
+}
+
+function getExpiryCutoff({ clock }: Context): Date {
+  return addMilliseconds(clock.now(), -CODE_LIFETIME_MS);
+}
+
+/** Replaces the email's previous code, or throws 429 during its cooldown. */
+async function storeCode({ database, clock }: Context, emailHash: Buffer, codeHash: Buffer) {
+  const now = clock.now();
+  const { rowCount } = await database.query(
+    `INSERT INTO sign_in_codes (email_hash, code_hash, remaining_attempts, sent_at)
+     VALUES ($1, $2, $3, $4)
+     ON CONFLICT (email_hash) DO UPDATE SET code_hash = $2, remaining_attempts = $3, sent_at = $4
+     WHERE sign_in_codes.sent_at <= $5`,
+    [emailHash, codeHash, MAX_ATTEMPTS, now, addMilliseconds(now, -RESEND_COOLDOWN_MS)],
+  );
+  if (rowCount === 1) return;
+
+  const previous = await queryOptionalRow<{ sentAt: string }>(
+    database,
+    'SELECT sent_at AS "sentAt" FROM sign_in_codes WHERE email_hash = $1',
+    [emailHash],
+  );
+  const elapsedMs = previous ? now.getTime() - Date.parse(previous.sentAt) : RESEND_COOLDOWN_MS;
+  throw new RateLimitError(RESEND_COOLDOWN_MS - elapsedMs, 'code_cooldown');
+}
+
+export async function sendCode(context: Context, email: string, language: Language) {
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const emailHash = hashEmail(context.config, email);
+  await storeCode(context, emailHash, hashCode(context, email, code));
+  try {
+    await context.mailer.sendMail(
+      buildCodeMail(email, language, code, CODE_LIFETIME_MS / MINUTE_MS),
+    );
+  } catch (error) {
+    context.logger.error({ err: error }, 'Cannot send mail through SMTP_URL');
+    // Without the row there is no cooldown, so the user can retry at once.
+    await context.database.query('DELETE FROM sign_in_codes WHERE email_hash = $1', [emailHash]);
+    throw new ApiError(503, 'mail_unavailable', 'The code could not be sent; try again');
+  }
+}
+
+/**
+ * Counts one attempt, and deletes the code if it matches. The row stays locked until `transaction`
+ * ends, so concurrent attempts are counted one by one. Commit also when this returns false.
+ */
+export async function consumeCode(
+  transaction: Queryable,
+  context: Context,
+  { email, code }: { email: string; code: string },
+): Promise<boolean> {
+  const emailHash = hashEmail(context.config, email);
+  const attempt = await queryOptionalRow<{ isMatch: boolean }>(
+    transaction,
+    `UPDATE sign_in_codes SET remaining_attempts = remaining_attempts - 1
+     WHERE email_hash = $1 AND remaining_attempts > 0 AND sent_at > $2
+     RETURNING code_hash = $3 AS "isMatch"`,
+    [emailHash, getExpiryCutoff(context), hashCode(context, email, code)],
+  );
+  if (!attempt?.isMatch) return false;
+  await transaction.query('DELETE FROM sign_in_codes WHERE email_hash = $1', [emailHash]);
+  return true;
+}
+
+export async function deleteExpiredCodes(context: Context): Promise<void> {
+  await context.database.query('DELETE FROM sign_in_codes WHERE sent_at <= $1', [
+    getExpiryCutoff(context),
+  ]);
+}

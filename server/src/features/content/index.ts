@@ -1,0 +1,47 @@
+import { mapPage, pageQuerySchema, queryPage } from '../../http/pagination.js';
+import { defineRoute } from '../../http/route.js';
+import type { Feature } from '../feature.js';
+import { deleteExpiredIdempotencyKeys } from './idempotency.js';
+import { contentSummaryPageSchema, postTypeSchema } from './schemas.js';
+import {
+  buildSummariesSql,
+  listContentTypes,
+  toContentSummary,
+  type SummaryRow,
+} from './summaries.js';
+
+const listMyPosts = defineRoute({
+  method: 'get',
+  path: '/me/posts',
+  operationId: 'listMyPosts',
+  summary: "List the viewer's posts of every type, newest first",
+  access: 'signedIn',
+  query: pageQuerySchema.extend({ targetType: postTypeSchema.optional() }),
+  response: contentSummaryPageSchema,
+  async handler(context) {
+    const { database, clock, viewer, query } = context;
+    const page = await queryPage<SummaryRow>(
+      database,
+      {
+        sql: buildSummariesSql(
+          listContentTypes(context),
+          (type) => `'${type}' = ANY($3) AND content."authorId"::uuid = $1 AND content."isVisible"`,
+        ),
+        values: [
+          viewer.id,
+          clock.now(),
+          query.targetType ? [query.targetType] : postTypeSchema.options,
+        ],
+        orderBy: ['createdAt', 'targetId'],
+        direction: 'DESC',
+      },
+      query,
+    );
+    return mapPage(page, (row) => toContentSummary(context, row));
+  },
+});
+
+export const contentFeature: Feature = {
+  routes: [listMyPosts],
+  periodicTasks: [deleteExpiredIdempotencyKeys],
+};

@@ -1,0 +1,18 @@
+/**
+ * The visibility rule, as an SQL condition on the table alias `alias`. Hidden content is visible
+ * only to its author and to moderators; content by a member whom the viewer blocked is not visible.
+ * The statement's `$1` must be the viewer's id, or null for a guest.
+ */
+export function buildVisibilitySql(alias: string, authorColumn = 'author_id'): string {
+  const authorId = `${alias}.${authorColumn}`;
+  return `CASE WHEN $1::uuid IS NULL THEN NOT ${alias}.hidden ELSE (
+    NOT ${alias}.hidden
+    OR ${authorId} = $1
+    OR EXISTS (SELECT FROM users WHERE id = $1 AND role = 'moderator' AND NOT banned)
+  ) AND ${authorId} <> ALL (ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = $1)) END`;
+}
+
+/** An SQL expression for the API's `status`: `hidden`, or else the SQL expression `otherwise`. */
+export function buildStatusSql(alias: string, otherwise = `'visible'`): string {
+  return `CASE WHEN ${alias}.hidden THEN 'hidden' ELSE ${otherwise} END`;
+}
