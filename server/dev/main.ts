@@ -1,6 +1,7 @@
 import { runCommand } from '../src/cli/runCommand.js';
 import { migrateDatabase } from '../src/database/migrate.js';
 import { createDependencies } from '../src/dependencies.js';
+import { importDictionary } from '../src/features/dictionary/importDictionary.js';
 import { listenOnPort, waitForShutdownSignal } from '../src/server.js';
 import { createDatabaseIfMissing } from './databases.js';
 import { startDevServer } from './devServer.js';
@@ -26,6 +27,7 @@ await runCommand(async () => {
     // At the level `info`, request logs would bury the sign-in codes.
     LOG_LEVEL: process.env.LOG_LEVEL ? config.LOG_LEVEL : 'warn',
   });
+  await importDictionary(dependencies.database, { onProgress: console.log });
 
   const { httpServer } = await listenOnPort(config.PORT);
   const server = startDevServer(httpServer, dependencies);

@@ -10,6 +10,7 @@
 import { parseArgs } from 'node:util';
 import { runCommand } from '../src/cli/runCommand.js';
 import type { Context } from '../src/context.js';
+import { importDictionary } from '../src/features/dictionary/importDictionary.js';
 import { getUser } from '../src/features/users/queries.js';
 import { createSession } from '../src/http/sessions.js';
 import { waitForShutdownSignal } from '../src/server.js';
@@ -37,6 +38,7 @@ await runCommand(async () => {
   const shutdownSignal = waitForShutdownSignal();
   const { url, inbox, context, stop } = await createIsolatedServer();
   try {
+    if (flags.dictionary) await importDictionary(context.database);
     const sessions = flags.samples
       ? await createSampleSessions(context, await seedSamples(context))
       : {};

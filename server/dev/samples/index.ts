@@ -2,11 +2,13 @@ import type { Context } from '../../src/context.js';
 import { runTransaction } from '../../src/database/transaction.js';
 import { insertSampleAccounts, type AccountIds } from './accounts.js';
 import { seedAvatars } from './avatars.js';
+import { seedForum } from './forum.js';
 import type { SampleContext } from './sampleContext.js';
 
 const seeders: Record<string, (context: SampleContext) => Promise<void>> = {
   // In order, each once per database.
   avatars: seedAvatars,
+  forum: seedForum,
 };
 
 export async function seedSamples(context: Context): Promise<AccountIds> {

@@ -7,6 +7,7 @@ import type { Feature } from './feature.js';
 import { forumFeature } from './forum/index.js';
 import { healthFeature } from './health/index.js';
 import { kanjiFeature } from './kanji/index.js';
+import { legalFeature } from './legal/index.js';
 import { mediaFeature } from './media/index.js';
 import { moderationFeature } from './moderation/index.js';
 import { notificationsFeature } from './notifications/index.js';
@@ -30,4 +31,5 @@ export const features: Feature[] = [
   notificationsFeature,
   moderationFeature,
   forumFeature,
+  legalFeature,
 ];
