@@ -1,0 +1,17 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useColors } from '../theme/ThemeProvider';
+import type { ColorRole } from '../theme/tokens';
+
+export type IconSource = LucideIcon;
+
+interface IconProps {
+  source: IconSource;
+  size?: number;
+  color?: ColorRole;
+  isFilled?: boolean;
+}
+
+export function Icon({ source: Source, size = 22, color = 'primary', isFilled }: IconProps) {
+  const value = useColors()[color];
+  return <Source size={size} color={value} fill={isFilled ? value : 'none'} strokeWidth={1.9} />;
+}

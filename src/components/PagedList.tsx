@@ -1,0 +1,102 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import type { PagedQuery } from '../hooks/usePagedQuery';
+import { useColors } from '../theme/ThemeProvider';
+import { GUTTER } from '../theme/tokens';
+import { Button } from './Button';
+import { Divider } from './Divider';
+import { ErrorState, StaleContentNotice } from './states/ErrorState';
+import { RowsSkeleton } from './states/Skeleton';
+import { usePullToRefresh } from './states/usePullToRefresh';
+
+const FLOATING_BUTTON_CLEARANCE = 88;
+
+interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'numColumns' | 'getItemType' | 'extraData'
+> {
+  query: PagedQuery<Item>;
+  getKey: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** An `EmptyState`: for no content, or for no match when a filter is set. */
+  empty: ReactElement;
+  /** Scrolls with the rows and shows in every state. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  skeleton?: ReactElement;
+  hasDividers?: boolean;
+  hasFloatingButton?: boolean;
+}
+
+export function NextPageStatus({ nextPage }: Pick<PagedQuery<unknown>, 'nextPage'>) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  if (!nextPage) return null;
+  return (
+    <View className="items-center p-4">
+      {nextPage.hasFailed ? (
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('common.retryNextPage')}
+          onPress={nextPage.load}
+        />
+      ) : (
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.tertiary} />
+      )}
+    </View>
+  );
+}
+
+/** A virtualised list with its loading, empty, error, offline and next-page states. */
+export function PagedList<Item>({
+  query: { data: items, error, refetch, nextPage },
+  getKey,
+  renderItem,
+  empty,
+  header,
+  footer,
+  skeleton = <RowsSkeleton />,
+  hasDividers = true,
+  hasFloatingButton = false,
+  ...listProps
+}: PagedListProps<Item>) {
+  const refreshControl = usePullToRefresh(refetch);
+  const pendingView = error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
+  const isStale = error !== undefined && items !== undefined && !nextPage?.hasFailed;
+
+  return (
+    <FlashList
+      data={items ?? []}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      ItemSeparatorComponent={hasDividers ? Divider : undefined}
+      ListHeaderComponent={
+        <>
+          {isStale && <StaleContentNotice error={error} onRetry={refetch} />}
+          {header}
+        </>
+      }
+      ListEmptyComponent={items ? empty : pendingView}
+      ListFooterComponent={
+        <>
+          <NextPageStatus nextPage={nextPage} />
+          {footer}
+        </>
+      }
+      onEndReached={nextPage?.hasFailed ? undefined : nextPage?.load}
+      onEndReachedThreshold={1}
+      // A new first row must show, not hide above the row that was first.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        paddingBottom: hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : GUTTER,
+      }}
+      {...listProps}
+    />
+  );
+}

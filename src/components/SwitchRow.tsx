@@ -1,0 +1,37 @@
+import { Switch, View } from 'react-native';
+import { useColors } from '../theme/ThemeProvider';
+import { Text } from './Text';
+
+interface SwitchRowProps {
+  title: string;
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({ title, description, value, onChange, isDisabled }: SwitchRowProps) {
+  const colors = useColors();
+  return (
+    <View className="min-h-14 flex-row items-center gap-4 py-2.5">
+      <View className="flex-1">
+        <Text variant="rowTitle" weight="regular">
+          {title}
+        </Text>
+        {description !== undefined && (
+          <Text variant="caption" color="tertiary">
+            {description}
+          </Text>
+        )}
+      </View>
+      <Switch
+        aria-label={title}
+        value={value}
+        onValueChange={onChange}
+        disabled={isDisabled}
+        thumbColor={colors['on-media']}
+        trackColor={{ false: colors.tertiary, true: colors.brand }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import { useFormatters } from '../../hooks/useFormatters';
+import { parseAmount } from '../../lib/fieldValidation';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface AmountFieldProps extends TextFieldProps {
+  formatAmount?: (amount: number) => string;
+}
+
+/** Keeps the text as typed and shows the amount that `parseAmount` reads from it. */
+export function AmountField({ formatAmount, hint, ...props }: AmountFieldProps) {
+  const { formatNumber } = useFormatters();
+  const amount = parseAmount(props.value) ?? NaN;
+  const parsedText = Number.isNaN(amount) ? hint : `= ${(formatAmount ?? formatNumber)(amount)}`;
+  return <TextField inputMode="numeric" hint={parsedText} {...props} />;
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import type { CachedQuery } from '../../hooks/useCachedQuery';
+import { GUTTER } from '../../theme/tokens';
+import { ErrorState, StaleContentNotice } from './ErrorState';
+import { PageSkeleton } from './Skeleton';
+import { usePullToRefresh } from './usePullToRefresh';
+
+interface QueryViewProps<Data> {
+  query: CachedQuery<Data>;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the loading, error, removed and offline states around one resource. */
+export function QueryView<Data>({
+  query: { data, error, refetch },
+  skeleton = <PageSkeleton />,
+  children,
+}: QueryViewProps<Data>) {
+  if (data === undefined) return error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
+  return (
+    <>
+      {error && <StaleContentNotice error={error} onRetry={refetch} />}
+      {children(data)}
+    </>
+  );
+}
+
+/** A `QueryView` that scrolls and refreshes on a pull: the body of a detail page. */
+export function QueryScrollView<Data>(props: QueryViewProps<Data>) {
+  const refreshControl = usePullToRefresh(props.query.refetch);
+  return (
+    <ScrollView
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: GUTTER * 2 }}
+    >
+      <QueryView {...props} />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,24 @@
+import type { PickedImage } from '../device/DeviceServices';
+
+/** An image in a form. It is JSON, so a draft holds it. */
+export interface FormImage {
+  /** Unique within the field. */
+  key: string;
+  /** The local file; null for an image that was already posted. */
+  file: PickedImage | null;
+  /** Null until the upload succeeds. */
+  url: string | null;
+}
+
+export function toFormImages(urls: readonly string[]): FormImage[] {
+  return urls.map((url) => ({ key: url, file: null, url }));
+}
+
+export function toImageUrls(images: readonly FormImage[]): string[] {
+  return images.flatMap((image) => image.url ?? []);
+}
+
+/** True for the value of an image field in which an upload is running or has failed. */
+export function hasPendingImage(value: unknown): boolean {
+  return Array.isArray(value) && value.some((item: Partial<FormImage>) => item.url === null);
+}

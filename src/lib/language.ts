@@ -1,0 +1,2 @@
+export const LANGUAGES = ['vi', 'ja'] as const;
+export type Language = (typeof LANGUAGES)[number];

@@ -1,0 +1,7 @@
+import { AccountScreen } from './AccountScreen';
+import { EditProfileScreen } from './EditProfileScreen';
+
+export const accountScreens = {
+  Account: AccountScreen,
+  EditProfile: EditProfileScreen,
+};
