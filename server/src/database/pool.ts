@@ -15,7 +15,13 @@ types.setTypeParser(DATE, (text: string) => text);
 types.setTypeParser(TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
 
 export function createPool(connectionString: string, logger: Logger): Database {
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10 * SECOND_MS });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10 * SECOND_MS,
+    // Compiling a query with many subqueries takes far longer than running one page of it.
+    options: '-c jit=off',
+  });
   // Without listeners, a dropped connection ends the process. The pool replaces the connection.
   pool.on('error', (error) => logger.debug({ err: error }, 'Idle database connection removed'));
   pool.on('connect', (client) => {

@@ -6,7 +6,10 @@ import { DELETED_USER_NAME } from './author.js';
 import { hashEmail } from './email.js';
 
 /** Empties the user's row, which stays as the author of their posts, and calls every feature. */
-export async function deleteAccount(context: Context, userId: string): Promise<void> {
+export async function deleteAccount(
+  context: Omit<Context, 'socketServer'>,
+  userId: string,
+): Promise<void> {
   await runTransaction(context.database, async (transaction) => {
     const user = await queryOptionalRow<{ email: string }>(
       transaction,

@@ -95,6 +95,11 @@ export async function updateUser(transaction: Queryable, id: string, update: Use
   }
 }
 
+export async function findUserIdByEmail(database: Queryable, email: string) {
+  const sql = 'SELECT id FROM users WHERE email = $1';
+  return (await queryOptionalRow<{ id: string }>(database, sql, [email]))?.id;
+}
+
 /** Returns false when no account has this email. */
 export async function grantModeratorRole(database: Queryable, email: string): Promise<boolean> {
   const { rowCount } = await database.query(
