@@ -48,8 +48,8 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, RequestError> = async (
 };
 
 /**
- * Each feature injects its endpoints. A query whose result holds members' content provides the
- * `Content` tag, which blocking, reporting, moderating and profile changes invalidate.
+ * Each feature injects its endpoints. A query for posts, places or articles provides the `Content`
+ * tag, and a write to any of them invalidates it: only the mounted queries refetch.
  */
 export const baseApi = createApi({
   baseQuery: sendRequest,

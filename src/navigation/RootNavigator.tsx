@@ -6,6 +6,24 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { accountScreens } from '../screens/account';
+import { chatScreens } from '../screens/chat';
+import { dictionaryScreens } from '../screens/dictionary';
+import { forumScreens } from '../screens/forum';
+import { freshnessScreens } from '../screens/freshness';
+import { jobsScreens } from '../screens/jobs';
+import { libraryScreens } from '../screens/library';
+import { marketScreens } from '../screens/market';
+import { membersScreens } from '../screens/members';
+import { moderationScreens } from '../screens/moderation';
+import { newsScreens } from '../screens/news';
+import { notificationsScreens } from '../screens/notifications';
+import { ordersScreens } from '../screens/orders';
+import { peopleScreens } from '../screens/people';
+import { placesScreens } from '../screens/places';
+import { ratesScreens } from '../screens/rates';
+import { videosScreens } from '../screens/videos';
+import { weatherScreens } from '../screens/weather';
+import { wordsScreens } from '../screens/words';
 import { ImageViewerScreen } from '../screens/images/ImageViewerScreen';
 import { SourcesScreen } from '../screens/me/SourcesScreen';
 import { useActiveColorScheme, useColors } from '../theme/ThemeProvider';
@@ -20,6 +38,24 @@ const RootStack = createNativeStackNavigator({
     Sources: SourcesScreen,
     ImageViewer: { screen: ImageViewerScreen, options: { animation: 'fade' } },
     ...accountScreens,
+    ...chatScreens,
+    ...dictionaryScreens,
+    ...forumScreens,
+    ...freshnessScreens,
+    ...jobsScreens,
+    ...libraryScreens,
+    ...marketScreens,
+    ...membersScreens,
+    ...moderationScreens,
+    ...newsScreens,
+    ...notificationsScreens,
+    ...ordersScreens,
+    ...peopleScreens,
+    ...placesScreens,
+    ...ratesScreens,
+    ...videosScreens,
+    ...weatherScreens,
+    ...wordsScreens,
   },
 });
 

@@ -31,7 +31,7 @@ it('revokes the token on sign-out', async () => {
 
 it("removes the account's drafts from the phone on sign-out", async () => {
   const { app } = await openMeTab();
-  await pressButton(app, app.t('account.profile.edit'));
+  await pressButton(app, app.t('me.editProfile'));
   await fillField(app, app.t('account.profile.bio'), 'Nháp riêng tư');
   await pressButton(app, app.t('common.back'));
   await signOut(app);

@@ -12,7 +12,7 @@ async function openProfileForm() {
   const session = await createMember(server);
   const app = await renderApp({ serverUrl: server.serverUrl, session });
   await openTab(app, 'Me');
-  await pressButton(app, app.t('account.profile.edit'));
+  await pressButton(app, app.t('me.editProfile'));
   return { app, session };
 }
 
@@ -25,17 +25,17 @@ async function addPhoto(app) {
   await pressButton(app, app.t('images.add'));
   await pressButton(app, app.t('images.library'));
   await screen.findByRole('button', { name: app.t('images.remove') });
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
 }
 
 it('saves the chosen city with its country', async () => {
   const { app, session } = await openProfileForm();
   await pressButton(app, app.t('account.profile.city'));
-  await fillField(app, app.t('cities.search'), 'nagoya');
-  await pressButton(app, /^Nagoya/);
+  await fillField(app, app.t('cities.search'), 'toyohashi');
+  await pressButton(app, /^Toyohashi/);
   await saveProfile(app);
   expect(await callApi(server, 'GET /me', session)).toMatchObject({
-    city: { nameVi: 'Nagoya' },
+    city: { nameVi: 'Toyohashi' },
     country: 'JP',
   });
 });
@@ -68,7 +68,7 @@ it('restores the draft after a restart', async () => {
   await fillField(app, app.t('account.profile.bio'), 'Thực tập sinh ở Aichi');
   await app.restartApp();
   await openTab(app, 'Me');
-  await pressButton(app, app.t('account.profile.edit'));
+  await pressButton(app, app.t('me.editProfile'));
   expect(await screen.findByDisplayValue('Thực tập sinh ở Aichi')).toBeVisible();
 });
 

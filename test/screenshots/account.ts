@@ -43,7 +43,7 @@ export const scenarios: Scenario[] = [
     name: 'edit-profile',
     account: 'member',
     async run(context) {
-      await openFromMe(context, 'account.profile.edit');
+      await openFromMe(context, 'me.editProfile');
       await fillInput(context, context.t('account.profile.displayName'), 'Nguyễn '.repeat(7));
       await clickButton(context, context.t('common.saveChanges'));
     },
@@ -52,7 +52,7 @@ export const scenarios: Scenario[] = [
     name: 'city-picker',
     account: 'member',
     async run(context) {
-      await openFromMe(context, 'account.profile.edit');
+      await openFromMe(context, 'me.editProfile');
       await clickButton(context, context.t('account.profile.city'));
     },
   },

@@ -52,7 +52,7 @@ export function MemberHeader({ user }: { user: Schemas['User'] }) {
           <Button
             variant="secondary"
             isCompact
-            label={t('account.profile.edit')}
+            label={t('me.editProfile')}
             onPress={() => navigation.navigate('EditProfile', { user })}
           />
         )}

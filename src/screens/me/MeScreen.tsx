@@ -1,10 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import BellDot from 'lucide-react-native/icons/bell-dot';
+import BookMarked from 'lucide-react-native/icons/book-marked';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Library from 'lucide-react-native/icons/library';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { MenuRow } from '../../components/MenuRow';
@@ -14,6 +22,9 @@ import { Text } from '../../components/Text';
 import { useDeviceServices } from '../../device/DeviceServicesContext';
 import { useCurrentUser } from '../../store/hooks';
 import { LEGAL_PAGES, useOpenLegalPage } from '../account/useOpenLegalPage';
+import { useUnreadMessageCount } from '../chat/useUnreadMessageCount';
+import { useUnreadNotificationCount } from '../notifications/useUnreadNotificationCount';
+import { MemberRow } from './MemberRow';
 import { GuestHeader, MemberHeader } from './MeHeader';
 import { PreferenceRows } from './PreferenceRows';
 
@@ -25,20 +36,35 @@ export function MeScreen() {
   const user = useCurrentUser();
   const { appVersion } = useDeviceServices();
   const openLegalPage = useOpenLegalPage();
+  const messageCount = useUnreadMessageCount();
+  const notificationCount = useUnreadNotificationCount();
 
   return (
     <Screen isTab title={t('common.tabs.Me')}>
       <ScrollView>
         {user ? <MemberHeader user={user} /> : <GuestHeader />}
 
+        {user?.role === 'moderator' && <MemberRow screen="Moderation" icon={ShieldCheck} />}
+
+        <SectionTitle isSubtle title={t('me.personal')} />
+        <MemberRow screen="MyWords" icon={BookMarked} />
+        <MemberRow screen="Saved" icon={Bookmark} />
+        <MemberRow screen="MyPosts" icon={SquarePen} />
+        <MemberRow screen="Conversations" icon={MessageCircle} badgeCount={messageCount} />
+        <MemberRow screen="Notifications" icon={Bell} badgeCount={notificationCount} />
+
         <SectionTitle isSubtle title={t('me.settings')} />
         <PreferenceRows />
         {user && (
-          <MenuRow
-            icon={KeyRound}
-            title={t('account.title')}
-            onPress={() => navigation.navigate('Account')}
-          />
+          <>
+            <MemberRow screen="NotificationSettings" icon={BellDot} />
+            <MemberRow screen="BlockedMembers" icon={UserRoundX} />
+            <MenuRow
+              icon={KeyRound}
+              title={t('account.title')}
+              onPress={() => navigation.navigate('Account')}
+            />
+          </>
         )}
 
         <SectionTitle isSubtle title={t('me.about')} />

@@ -1,0 +1,5 @@
+import { ThreadScreen } from './ThreadScreen';
+
+export const forumScreens = {
+  Thread: ThreadScreen,
+};

@@ -1,0 +1,5 @@
+import { FreshnessScreen } from './FreshnessScreen';
+
+export const freshnessScreens = {
+  Freshness: FreshnessScreen,
+};

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function JobsScreen() {
+  return <Screen>{null}</Screen>;
+}

@@ -1,0 +1,7 @@
+import { JobScreen } from './JobScreen';
+import { JobsScreen } from './JobsScreen';
+
+export const jobsScreens = {
+  Jobs: JobsScreen,
+  Job: JobScreen,
+};

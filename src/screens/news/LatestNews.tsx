@@ -1,0 +1,4 @@
+/** Home's newest articles. */
+export function LatestNews() {
+  return null;
+}

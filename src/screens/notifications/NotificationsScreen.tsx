@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function NotificationsScreen() {
+  return <Screen>{null}</Screen>;
+}

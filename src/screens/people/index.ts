@@ -1,0 +1,5 @@
+import { PeopleNearbyScreen } from './PeopleNearbyScreen';
+
+export const peopleScreens = {
+  PeopleNearby: PeopleNearbyScreen,
+};

@@ -1,0 +1,6 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { Screen } from '../../components/Screen';
+
+export function PlaceScreen({ route }: StaticScreenProps<{ id: string }>) {
+  return <Screen title={route.params?.id}>{null}</Screen>;
+}

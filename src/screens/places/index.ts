@@ -1,0 +1,7 @@
+import { PlaceScreen } from './PlaceScreen';
+import { PlaceFormScreen } from './PlaceFormScreen';
+
+export const placesScreens = {
+  Place: PlaceScreen,
+  PlaceForm: PlaceFormScreen,
+};

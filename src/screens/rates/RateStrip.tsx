@@ -1,0 +1,4 @@
+/** Home's yen, dollar and gold quotes. */
+export function RateStrip() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** Today's forecast for the Home city. */
+export function WeatherCard() {
+  return null;
+}

@@ -1,0 +1,7 @@
+import { ForecastEditorScreen } from './ForecastEditorScreen';
+import { WeatherScreen } from './WeatherScreen';
+
+export const weatherScreens = {
+  Weather: WeatherScreen,
+  ForecastEditor: ForecastEditorScreen,
+};

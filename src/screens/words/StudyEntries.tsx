@@ -1,0 +1,4 @@
+/** The Learn tab's entries to review, My words and the word lists. */
+export function StudyEntries() {
+  return null;
+}

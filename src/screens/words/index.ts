@@ -1,0 +1,5 @@
+import { MyWordsScreen } from './MyWordsScreen';
+
+export const wordsScreens = {
+  MyWords: MyWordsScreen,
+};
