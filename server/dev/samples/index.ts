@@ -11,6 +11,7 @@ import { seedOrders } from './orders.js';
 import { seedPeople } from './people.js';
 import { seedPlaces } from './places.js';
 import { seedRates } from './rates.js';
+import { seedDictionary } from './dictionary.js';
 import type { SampleContext } from './sampleContext.js';
 import { seedSaved } from './saved.js';
 import { seedVideos } from './videos.js';
@@ -31,6 +32,7 @@ const seeders: Record<string, (context: SampleContext) => Promise<void>> = {
   rates: seedRates,
   weather: seedWeather,
   saved: seedSaved,
+  dictionary: seedDictionary,
 };
 
 export async function seedSamples(context: Context): Promise<AccountIds> {

@@ -3,11 +3,11 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { PoolClient } from 'pg';
 import type { Database } from '../../database/pool.js';
-import { queryOptionalRow, queryRows } from '../../database/query.js';
+import { queryOptionalRow } from '../../database/query.js';
 import { runTransaction } from '../../database/transaction.js';
 import { applyAcceptedCorrections } from './corrections/applyCorrection.js';
 import { buildDictionary } from './import/buildDictionary.js';
-import { assignEntryIds, type PreviousEntry } from './import/entryIds.js';
+import { assignEntryIds } from './import/entryIds.js';
 import {
   lockDictionary,
   replaceEntries,
@@ -19,7 +19,7 @@ import { readGzipText } from './sources/readGzipText.js';
 import { BUNDLED_SOURCE_PATHS, type SourcePaths } from './sources/sourcePaths.js';
 
 /** Increase it when the code changes what is stored, so that the next import is not skipped. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 export interface ImportOptions {
   /** Replaces bundled files, such as `edict` with a newer release. */
@@ -48,14 +48,7 @@ async function replaceDictionary(
   const { entries, kanjiByCharacter, staleRows } = buildDictionary(paths);
 
   onProgress('Dictionary 2/5: assigning entry ids');
-  const previousRows = await queryRows<{ id: string; content: Omit<PreviousEntry, 'id'> }>(
-    transaction,
-    'SELECT id, content FROM dictionary_entries ORDER BY is_retired',
-  );
-  const previousEntries = previousRows.map(({ id, content: { forms, senses } }) => {
-    return { id, forms, senses };
-  });
-  const entriesById = assignEntryIds(entries, previousEntries);
+  const entriesById = await assignEntryIds(transaction, entries);
   staleRows.push(...(await applyAcceptedCorrections(transaction, entriesById)));
 
   onProgress(

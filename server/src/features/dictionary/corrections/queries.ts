@@ -1,19 +1,32 @@
 import type { Queryable } from '../../../database/pool.js';
 import { queryOptionalRow, queryRow } from '../../../database/query.js';
 import { queryPage } from '../../../http/pagination.js';
+import type { ContentType } from '../../content/contentType.js';
+import { buildAuthorSql, type AuthorRow } from '../../users/author.js';
 import type { SenseCorrection } from './applyCorrection.js';
 import type { Correction, CorrectionListQuery } from './schemas.js';
 
+const FROM_SQL = `
+  FROM dictionary_corrections correction
+  JOIN dictionary_entries entry ON entry.id = correction.entry_id`;
+
 const CORRECTIONS_SQL = `
   SELECT correction.id, entry.summary AS entry, sense_number AS "senseNumber", glosses,
-    previous_meanings AS "previousMeanings", meanings, note, correction.status,
-    correction.created_at AS "createdAt",
-    json_build_object(
-      'id', author.id, 'displayName', author.display_name, 'deleted', author.deleted_at IS NOT NULL
-    ) AS author
-  FROM dictionary_corrections correction
-  JOIN dictionary_entries entry ON entry.id = correction.entry_id
-  JOIN users author ON author.id = correction.author_id`;
+    previous_meanings AS "previousMeanings", meanings, note, status, created_at AS "createdAt",
+    ${buildAuthorSql('correction.author_id')} AS author
+  ${FROM_SQL}`;
+
+export const correctionContentType: ContentType = {
+  type: 'correction',
+  table: 'dictionary_corrections',
+  summarySql: `
+    SELECT correction.id, author_id AS "authorId", entry.summary->>'word' AS title,
+      array_to_string(meanings, '; ') AS body, 'visible' AS status, created_at AS "createdAt",
+      author_id = $1 AS "isVisible"
+    ${FROM_SQL}`,
+};
+
+export type CorrectionRow = Omit<Correction, 'author'> & { author: AuthorRow };
 
 interface NewCorrection extends SenseCorrection {
   authorId: string;
@@ -22,14 +35,14 @@ interface NewCorrection extends SenseCorrection {
 }
 
 export function findCorrection(database: Queryable, id: string) {
-  return queryOptionalRow<Correction>(database, `${CORRECTIONS_SQL} WHERE correction.id = $1`, [
+  return queryOptionalRow<CorrectionRow>(database, `${CORRECTIONS_SQL} WHERE correction.id = $1`, [
     id,
   ]);
 }
 
 /** Pending corrections come oldest first, decided ones newest first. */
 export function listCorrections(database: Queryable, query: CorrectionListQuery) {
-  return queryPage<Correction>(
+  return queryPage<CorrectionRow>(
     database,
     {
       sql: `${CORRECTIONS_SQL} WHERE correction.status = $1`,

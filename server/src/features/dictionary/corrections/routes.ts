@@ -1,8 +1,14 @@
 import type { PoolClient } from 'pg';
+import type { Config } from '../../../config.js';
+import type { Queryable } from '../../../database/pool.js';
 import { runTransaction } from '../../../database/transaction.js';
-import { ApiError, requireFound, ValidationError } from '../../../http/errors.js';
+import { ApiError, NotFoundError, requireFound, ValidationError } from '../../../http/errors.js';
+import { mapPage } from '../../../http/pagination.js';
 import { defineRoute } from '../../../http/route.js';
 import { idParamsSchema } from '../../../http/validation.js';
+import { logModerationAction } from '../../moderation/actionLog.js';
+import { notifyUser } from '../../notifications/notifyUser.js';
+import { toAuthor } from '../../users/author.js';
 import { lockDictionary, updateEntryMeanings } from '../import/storeDictionary.js';
 import { findEntry } from '../queries.js';
 import { entryParamsSchema } from '../schemas.js';
@@ -12,6 +18,7 @@ import {
   listCorrections,
   setCorrectionStatus,
   upsertCorrection,
+  type CorrectionRow,
 } from './queries.js';
 import {
   correctionDecisionSchema,
@@ -23,6 +30,14 @@ import {
   type Correction,
 } from './schemas.js';
 
+function toCorrection(config: Config, row: CorrectionRow): Correction {
+  return { ...row, author: toAuthor(config, row.author) };
+}
+
+async function loadCorrection(database: Queryable, config: Config, id: string) {
+  return toCorrection(config, requireFound(await findCorrection(database, id), 'Correction'));
+}
+
 const suggestCorrection = defineRoute({
   method: 'post',
   path: '/dictionary/entries/:id/corrections',
@@ -33,7 +48,7 @@ const suggestCorrection = defineRoute({
   body: correctionInputSchema,
   response: correctionSchema,
   status: 201,
-  async handler({ database, clock, viewer, params, body }) {
+  async handler({ database, config, clock, viewer, params, body }) {
     const entry = requireFound(await findEntry(database, params.id), 'Entry');
     const sense = entry.senses[body.senseNumber - 1];
     if (!sense) throw new ValidationError({ senseNumber: 'invalid' });
@@ -47,7 +62,23 @@ const suggestCorrection = defineRoute({
       note: body.note,
     };
     const id = await upsertCorrection(database, correction, clock.now());
-    return requireFound(await findCorrection(database, id), 'Correction');
+    return loadCorrection(database, config, id);
+  },
+});
+
+const getCorrection = defineRoute({
+  method: 'get',
+  path: '/dictionary/corrections/:id',
+  operationId: 'getDictionaryCorrection',
+  summary: "Get a correction, as its author or a moderator; it names a notification's entry",
+  access: 'signedIn',
+  params: idParamsSchema,
+  response: correctionSchema,
+  async handler({ database, config, viewer, params }) {
+    const correction = await loadCorrection(database, config, params.id);
+    const isModerator = viewer.role === 'moderator' && !viewer.banned;
+    if (correction.author.id !== viewer.id && !isModerator) throw new NotFoundError('Correction');
+    return correction;
   },
 });
 
@@ -59,7 +90,9 @@ const getCorrections = defineRoute({
   access: 'moderator',
   query: correctionListQuerySchema,
   response: correctionPageSchema,
-  handler: ({ database, query }) => listCorrections(database, query),
+  async handler({ database, config, query }) {
+    return mapPage(await listCorrections(database, query), (row) => toCorrection(config, row));
+  },
 });
 
 async function publishCorrection(transaction: PoolClient, correction: Correction): Promise<void> {
@@ -81,11 +114,11 @@ const decideCorrection = defineRoute({
   params: idParamsSchema,
   body: correctionDecisionSchema,
   response: correctionSchema,
-  handler: ({ database, clock, params, body }) =>
+  handler: ({ database, config, clock, viewer, params, body: { decision } }) =>
     runTransaction(database, async (transaction) => {
-      const status = body.decision === 'accept' ? 'accepted' : 'rejected';
+      const status = decision === 'accept' ? 'accepted' : 'rejected';
       const wasPending = await setCorrectionStatus(transaction, params.id, status, clock.now());
-      const correction = requireFound(await findCorrection(transaction, params.id), 'Correction');
+      const correction = await loadCorrection(transaction, config, params.id);
       if (correction.status !== status) {
         throw new ApiError(
           409,
@@ -93,9 +126,28 @@ const decideCorrection = defineRoute({
           `The correction is already ${correction.status}`,
         );
       }
-      if (wasPending && status === 'accepted') await publishCorrection(transaction, correction);
-      return requireFound(await findCorrection(transaction, params.id), 'Correction');
+      if (!wasPending) return correction;
+
+      if (decision === 'accept') await publishCorrection(transaction, correction);
+      const target = { targetType: 'correction', targetId: correction.id } as const;
+      await logModerationAction(transaction, {
+        ...target,
+        moderatorId: viewer.id,
+        action: decision,
+        detail: correction.entry.word,
+      });
+      await notifyUser(transaction, {
+        ...target,
+        userId: correction.author.id,
+        event: `correction_${status}`,
+      });
+      return loadCorrection(transaction, config, params.id);
     }),
 });
 
-export const correctionRoutes = [suggestCorrection, getCorrections, decideCorrection];
+export const correctionRoutes = [
+  suggestCorrection,
+  getCorrection,
+  getCorrections,
+  decideCorrection,
+];

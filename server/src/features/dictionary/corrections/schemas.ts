@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../../http/pagination.js';
 import { idSchema, timestampSchema } from '../../../http/validation.js';
 import { createLineSchema, createTextSchema } from '../../../text/textSchema.js';
+import { authorSchema } from '../../users/author.js';
 import { normalizeToneStyle, splitMeanings } from '../language/vietnameseText.js';
 import { entrySummarySchema } from '../schemas.js';
 
@@ -28,7 +29,7 @@ export const correctionSchema = z
     previousMeanings: z.array(z.string()).meta({ description: 'Empty if it was untranslated' }),
     meanings: z.array(z.string()),
     note: z.string(),
-    author: z.object({ id: idSchema, displayName: z.string(), deleted: z.boolean() }),
+    author: authorSchema,
     status: statusSchema,
     createdAt: timestampSchema,
   })

@@ -10,7 +10,7 @@ import {
   type DataSets,
   type RowLocation,
 } from '../sources/dataFiles.js';
-import { readEdict, type EdictEntry } from '../sources/edict.js';
+import { readEdict, type EdictEntry, type EdictForm } from '../sources/edict.js';
 import { readKanjidic } from '../sources/kanjidic.js';
 import type { SourcePaths } from '../sources/sourcePaths.js';
 import {
@@ -39,6 +39,21 @@ function parseSupplementRow(row: DataRow<'supplement.tsv'>): EdictEntry & Pick<E
   };
 }
 
+function setHeadword(entry: Entry, headword: EdictForm): void {
+  entry.forms = [headword, ...entry.forms.filter((form) => form !== headword)];
+}
+
+/** Where a word is common with both, its kanji numeral (一人) is shown instead of a digit (１人). */
+function preferKanjiNumeral(entry: Entry): void {
+  const hasDigit = ({ word }: EdictForm) => /[０-９]/.test(word);
+  const [headword] = entry.forms;
+  if (!headword || !hasDigit(headword)) return;
+  const numeralForm = entry.forms.find(
+    (form) => form.isCommon && form.reading === headword.reading && !hasDigit(form),
+  );
+  if (numeralForm) setHeadword(entry, numeralForm);
+}
+
 function attachWordData({ dataSets, entriesByForm, staleRows }: Dictionary): void {
   function attachRows<Row extends SenseName & RowLocation>(
     rows: Row[],
@@ -55,7 +70,7 @@ function attachWordData({ dataSets, entriesByForm, staleRows }: Dictionary): voi
 
   attachRows(dataSets.meanings, (row, { entry, form, sense }) => {
     if (row.sense === '1' || !isTranslated(entry)) {
-      entry.forms = [form, ...entry.forms.filter((other) => other !== form)];
+      setHeadword(entry, form);
     }
     sense.meanings = splitMeanings(row.vietnamese);
   });
@@ -122,6 +137,7 @@ export function buildDictionary(paths: SourcePaths): Dictionary {
     staleRows: [],
   };
   attachWordData(dictionary);
+  entries.forEach(preferKanjiNumeral);
   attachKanjiData(dictionary);
   attachHanViet(dictionary);
   for (const entry of entries) entry.popularity = computePopularity(entry, getFrequency);

@@ -8,7 +8,8 @@ const CHUNK_LENGTH = 64 * 1024;
 
 function formatCell(value: CopyRow[number]): string {
   if (value === null) return '\\N';
-  return String(value).replace(/[\\\t\n\r]/g, '\\$&');
+  if (typeof value === 'number') return String(value);
+  return /[\\\t\n\r]/.test(value) ? value.replace(/[\\\t\n\r]/g, '\\$&') : value;
 }
 
 function* formatChunks(rows: Iterable<CopyRow>): Generator<string> {

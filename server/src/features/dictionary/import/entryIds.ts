@@ -1,10 +1,12 @@
 import { createHash } from 'node:crypto';
+import type { Queryable } from '../../../database/pool.js';
+import { queryRows } from '../../../database/query.js';
 import type { Entry } from '../entry.js';
 import { getFormKey, groupByForm } from './entryIndex.js';
 
 type EntryIdentity = Pick<Entry, 'forms' | 'senses'>;
 
-export interface PreviousEntry extends EntryIdentity {
+interface PreviousEntry extends EntryIdentity {
   id: string;
 }
 
@@ -31,23 +33,21 @@ function computeSimilarity(left: EntryIdentity, right: EntryIdentity): number {
   );
 }
 
+const hashText = (text: string) =>
+  createHash('sha256').update(text).digest('base64url').slice(0, ID_LENGTH);
+
 /** Derived from the content, so that servers that import the same EDICT give the same ids. */
-function createId({ forms, senses }: Entry, usedIds: Set<string>): string {
-  let id = JSON.stringify([forms.map(getFormKey).sort(), senses.map((sense) => sense.glosses)]);
-  do {
-    id = createHash('sha256').update(id).digest('base64url').slice(0, ID_LENGTH);
-  } while (usedIds.has(id));
-  return id;
+function computeContentId({ forms, senses }: Entry): string {
+  return hashText(
+    JSON.stringify([forms.map(getFormKey).sort(), senses.map((sense) => sense.glosses)]),
+  );
 }
 
 /**
- * EDICT has no ids, so an entry inherits the id of a previous entry with which it shares a form.
- * Where several share one (バス is bus, bath and bass), the most similar pairs are matched first.
+ * Pairs each entry with a previous one that shares a form. Where several do (バス is bus, bath and
+ * bass), the most similar pairs are matched first.
  */
-export function assignEntryIds(
-  entries: Entry[],
-  previousEntries: PreviousEntry[],
-): Map<string, Entry> {
+function matchChangedEntries(entries: Entry[], previousEntries: PreviousEntry[]) {
   const previousByForm = groupByForm(previousEntries);
   const pairs = entries.flatMap((entry) => {
     const candidates = entry.forms.flatMap((form) => previousByForm.get(getFormKey(form)) ?? []);
@@ -56,15 +56,42 @@ export function assignEntryIds(
     });
   });
 
-  const entriesById = new Map<string, Entry>();
-  const unmatchedEntries = new Set(entries);
+  const idsByEntry = new Map<Entry, string>();
+  const matchedIds = new Set<string>();
   for (const { entry, id } of pairs.sort((left, right) => right.similarity - left.similarity)) {
-    if (!entriesById.has(id) && unmatchedEntries.delete(entry)) entriesById.set(id, entry);
+    if (idsByEntry.has(entry) || matchedIds.has(id)) continue;
+    idsByEntry.set(entry, id);
+    matchedIds.add(id);
+  }
+  return idsByEntry;
+}
+
+/** EDICT has no ids, so each entry inherits that of the stored entry which it continues. */
+export async function assignEntryIds(
+  database: Queryable,
+  entries: Entry[],
+): Promise<Map<string, Entry>> {
+  const idRows = await queryRows<{ id: string }>(database, 'SELECT id FROM dictionary_entries');
+  const usedIds = new Set(idRows.map(({ id }) => id));
+  const entriesById = new Map<string, Entry>();
+  const changedEntries = new Map<Entry, string>();
+  for (const entry of entries) {
+    const id = computeContentId(entry);
+    if (usedIds.has(id) && !entriesById.has(id)) entriesById.set(id, entry);
+    else changedEntries.set(entry, id);
   }
 
-  const usedIds = new Set(previousEntries.map(({ id }) => id));
-  for (const entry of unmatchedEntries) {
-    const id = createId(entry, usedIds);
+  const previousEntries = await queryRows<PreviousEntry>(
+    database,
+    `SELECT id, content->'forms' AS forms, content->'senses' AS senses
+     FROM dictionary_entries WHERE id = ANY($1) ORDER BY is_retired`,
+    [[...usedIds].filter((id) => !entriesById.has(id))],
+  );
+  const inheritedIds = matchChangedEntries([...changedEntries.keys()], previousEntries);
+  for (const [entry, contentId] of changedEntries) {
+    let newId = contentId;
+    while (usedIds.has(newId)) newId = hashText(newId);
+    const id = inheritedIds.get(entry) ?? newId;
     usedIds.add(id);
     entriesById.set(id, entry);
   }

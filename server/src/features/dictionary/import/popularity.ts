@@ -15,6 +15,7 @@ const TOPIC_POINTS = 12;
 const MAX_UNCOMMON_ZIPF = 3.5;
 /** Nor do they cover most compounds (在留カード). */
 const MIN_KNOWN_WORD_ZIPF = 3;
+const MIN_BASIC_GRAMMAR_ZIPF = 7.5;
 
 export function readFrequencies(path: string): GetFrequency {
   const frequencies = new Map<string, number>();
@@ -36,26 +37,32 @@ export function sortForms(forms: EdictForm[], getFrequency: GetFrequency): Edict
   );
 }
 
-function estimateZipf(entry: Entry, getFrequency: GetFrequency): number {
+function getZipf(entry: Entry, getFrequency: GetFrequency): number {
   const [headword] = entry.forms;
   const spellings = entry.forms.filter((form) => !isRareForm(form)).map((form) => form.word);
   if (headword && isUsuallyKana(entry)) spellings.push(headword.reading);
-  const zipf = Math.max(0, ...spellings.map(getFrequency));
-  const isKnownWord = isCommonEntry(entry) || entry.jlpt !== null || entry.topics.length > 0;
-  return isKnownWord ? Math.max(zipf, MIN_KNOWN_WORD_ZIPF) : Math.min(zipf, MAX_UNCOMMON_ZIPF);
+  return Math.max(0, ...spellings.map(getFrequency));
 }
 
 /** How likely a learner is to mean `entry`: about 150 for の, 120 for 勉強, 0 for the rarest. */
 export function computePopularity(entry: Entry, getFrequency: GetFrequency): number {
-  const isCommon = isCommonEntry(entry);
-  // Vocabulary lists leave out particles and the copula, which learners meet first.
-  const isBasicGrammar = isCommon && entry.senses[0]?.tags.some((tag) => /^(prt|cop)$/.test(tag));
+  const zipf = getZipf(entry, getFrequency);
+  // Vocabulary lists and EDICT's common marks both miss particles, which learners meet first.
+  const isGrammarWord = entry.senses[0]?.tags.some((tag) => tag === 'prt' || tag === 'cop');
+  const isBasicGrammar =
+    isGrammarWord && zipf >= (isCommonEntry(entry) ? 0 : MIN_BASIC_GRAMMAR_ZIPF);
   const level = entry.jlpt ?? (isBasicGrammar ? 'N4' : null);
+  const isCommon = isCommonEntry(entry) || level !== null;
+  const isTopicTerm = entry.topics.length > 0;
+  const boundedZipf =
+    isCommon || isTopicTerm
+      ? Math.max(zipf, MIN_KNOWN_WORD_ZIPF)
+      : Math.min(zipf, MAX_UNCOMMON_ZIPF);
   return Math.round(
-    estimateZipf(entry, getFrequency) * POINTS_PER_ZIPF +
+    boundedZipf * POINTS_PER_ZIPF +
       (level ? JLPT_POINTS[level] : 0) +
-      (isCommon || entry.jlpt ? COMMON_POINTS : 0) +
+      (isCommon ? COMMON_POINTS : 0) +
       (isTranslated(entry) ? TRANSLATED_POINTS : 0) +
-      (entry.topics.length > 0 && !level ? TOPIC_POINTS : 0),
+      (isTopicTerm && !level ? TOPIC_POINTS : 0),
   );
 }

@@ -54,8 +54,14 @@ export function conjugate(word: string, wordClass: WordClass): Conjugation[] {
   const classForms: InflectionName[][] = wordClass.endsWith('Adjective')
     ? [['adverbial'], ['attributive']]
     : VERB_FORMS;
+  const isIAdjective = wordClass === 'iAdjective' || wordClass === 'iiAdjective';
   return [...SHARED_FORMS, ...POLITE_FORMS, ...classForms].flatMap((inflections) => {
-    const text = applyInflections(word, wordClass, inflections);
+    // An い adjective takes です last: 高かったです.
+    const isPoliteLast = isIAdjective && inflections[0] === 'polite';
+    const steps: InflectionName[] = isPoliteLast
+      ? [...inflections.slice(1), 'polite']
+      : inflections;
+    const text = applyInflections(word, wordClass, steps);
     return text === undefined ? [] : { inflections, text };
   });
 }

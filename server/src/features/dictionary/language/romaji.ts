@@ -15,6 +15,7 @@ function toKeyboardRomaji(text: string): string {
     .replace(/o[\u0304\u0302]/g, 'ou')
     .replace(/([aiue])[\u0304\u0302]/g, '$1$1')
     .replace(/m(?=[bpm])/g, 'n')
+    .replaceAll('tch', 'cch')
     .replace(/(?<= )(?:wa|o|e)(?= )/g, (particle) => PARTICLE_SPELLINGS[particle] ?? particle)
     .replace(/n[’ -](?=[aiueoy])/g, "n'")
     .replace(/[\s.,!?]/g, '');

@@ -8,10 +8,9 @@ import { isShortKanaPrefix } from './searchKeys.js';
 
 /** Subtracted from a lookup's score. An entry's popularity spans about 150. */
 const PENALTY = {
-  inflection: 8,
-  perInflection: 3,
+  perInflection: 10,
   /** 休み is the noun before it is the stem of 休む. */
-  bareStem: 60,
+  bareStem: 45,
   mixedSpelling: 20,
   vowelLength: 30,
   alternativeSpelling: 15,
@@ -27,10 +26,8 @@ export interface JapaneseScores {
 
 function createInflectedLookup(deinflection: Deinflection, score: number): Lookup {
   const { text, wordClass, inflections } = deinflection;
-  const isBareStem = inflections.length === 1 && /^(stem|imperative)$/.test(inflections.join());
-  const penalty = isBareStem
-    ? PENALTY.bareStem
-    : PENALTY.inflection + inflections.length * PENALTY.perInflection;
+  const isBareStem = /^(?:stem|imperative)$/.test(inflections.at(-1) ?? '');
+  const penalty = inflections.length * PENALTY.perInflection + (isBareStem ? PENALTY.bareStem : 0);
   return {
     kind: 'japanese',
     key: text,

@@ -9,33 +9,41 @@ import { splitJapaneseSentence, splitVietnamesePhrase } from './splitSentence.js
 import { createVietnameseLookups } from './vietnameseLookups.js';
 
 /**
- * The base score of each kind of match. The direction only decides between readings of a Latin
- * query; it never hides a result. Steps of 200 are wider than any difference in popularity.
+ * The base score of each kind of match; an entry's popularity, up to about 150, is added to it.
+ * The direction only decides between readings of a Latin query, and never hides a result. Under
+ * ja-vi, an everyday Vietnamese word (mua) still outranks a rare Japanese one (ムーア).
  */
 const SCORES = {
-  'ja-vi': { whole: 1000, meaning: 800, hanViet: 600, related: 400, partial: 200 },
+  'ja-vi': { whole: 1000, meaning: 970, hanViet: 700, related: 500, partial: 300 },
   'vi-ja': { meaning: 1000, hanViet: 800, whole: 600, partial: 400, related: 200 },
 };
 
-/** With fewer results than this, none of them for the whole query, it is split into words. */
+/** With fewer translated results, none of them for the whole query, it is split into words. */
 const MIN_PARTIAL_RESULT_COUNT = 3;
+
+/** Romaji can have these too (Kunrei's long vowels, keyboard spellings), but rarely does. */
+const VIETNAMESE_LETTER_PATTERN = /[âêôlqx]|c(?![ch])/i;
+
+const getLikelyDirection = (query: string, direction: Direction): Direction =>
+  VIETNAMESE_LETTER_PATTERN.test(query) ? 'vi-ja' : direction;
 
 function createLookups(query: string, direction: Direction): Lookup[] {
   if (hasJapaneseScript(query)) return createJapaneseLookups(query, SCORES['ja-vi']);
-  // ô and ê are long vowels in Kunrei romaji, but far more often Vietnamese.
-  const scores = SCORES[/[âêô]/i.test(query) ? 'vi-ja' : direction];
+  const scores = SCORES[getLikelyDirection(query, direction)];
   const lookups = [
     ...createRomajiLookups(query, scores),
     ...createVietnameseLookups(query, scores),
   ];
   const canBeJapaneseSpelling = !/[\sÀ-ỹ]/.test(query);
-  return canBeJapaneseSpelling ? [...lookups, ...createJapaneseLookups(query, scores)] : lookups;
+  return canBeJapaneseSpelling
+    ? [...lookups, ...createJapaneseLookups(query, SCORES[direction])]
+    : lookups;
 }
 
 function splitQuery(database: Queryable, query: string, direction: Direction) {
   if (hasJapaneseScript(query)) return splitJapaneseSentence(database, query);
-  const isRomajiSentence = direction === 'ja-vi' && query.includes(' ') && !/[âêô]/i.test(query);
-  const [hiragana] = isRomajiSentence ? parseRomaji(query) : [];
+  const canBeRomaji = getLikelyDirection(query, direction) === 'ja-vi' && query.includes(' ');
+  const [hiragana] = canBeRomaji ? parseRomaji(query) : [];
   return hiragana
     ? splitJapaneseSentence(database, hiragana)
     : splitVietnamesePhrase(database, query);
@@ -54,9 +62,12 @@ export async function searchDictionary(
     const lookup = lookups[lookupIndex];
     return !lookup?.lastKey && lookup?.match.type !== 'related';
   });
-  if (hasWholeMatch || items.length >= MIN_PARTIAL_RESULT_COUNT) return items;
+  const translatedItems = items.filter((item) => !item.untranslated);
+  if (hasWholeMatch || translatedItems.length >= MIN_PARTIAL_RESULT_COUNT) return items;
 
   const parts = await splitQuery(database, query, direction);
-  const newParts = parts.filter((part) => !items.some(({ id }) => id === part.id));
-  return [...items, ...newParts].slice(0, MAX_RESULT_COUNT);
+  const rankedItems = [...translatedItems, ...parts, ...items];
+  return rankedItems
+    .filter((item, index) => rankedItems.findIndex(({ id }) => id === item.id) === index)
+    .slice(0, MAX_RESULT_COUNT);
 }

@@ -38,14 +38,17 @@ const PENALTY = {
   rareForm: 45,
   readingOfKanjiWord: 10,
   kanjiOfKanaWord: 5,
+  kanaInHanViet: 20,
   secondSense: 22,
   perFurtherSense: 4,
   perEarlierEquivalent: 5,
-  explanation: 4,
+  explanation: 6,
   classifier: 3,
   perEarlierSyllable: 3,
 };
 
+/** For "an toàn", learners expect 安全, which also reads so, before 大丈夫. */
+const COGNATE_BONUS = 25;
 const MAX_PENALIZED_POSITION = 4;
 const MAX_MIXED_SEGMENTS = 4;
 const MAX_MEANING_PART_SYLLABLES = 6;
@@ -125,8 +128,12 @@ function createVietnameseKey(kind: KeyKind, text: string, score: number): Search
   return { kind, key, spelling: `${spelling} `, wordClassMask: 0, score };
 }
 
-export function buildHanVietKeys({ hanViet, popularity }: Entry): SearchKey[] {
-  return hanViet ? [createVietnameseKey('hanViet', hanViet, popularity)] : [];
+/** Kana have no Hán-Việt reading, so a rare word that has some (テスト勉強) is left out. */
+export function buildHanVietKeys(entry: Entry): SearchKey[] {
+  const hasKana = /[ぁ-ヶ]/.test(getHeadword(entry).word);
+  if (!entry.hanViet || (hasKana && !isFrequentEntry(entry))) return [];
+  const score = entry.popularity - (hasKana ? PENALTY.kanaInHanViet : 0);
+  return [createVietnameseKey('hanViet', entry.hanViet, score)];
 }
 
 function buildEquivalentKeys(equivalent: string, baseScore: number): SearchKey[] {
@@ -164,7 +171,8 @@ export function buildMeaningKeys(entry: Entry): SearchKey[] {
       senseIndex === 0 ? 0 : PENALTY.secondSense + furtherSenseCount * PENALTY.perFurtherSense;
     return equivalents.flatMap((equivalent, index) => {
       const penalty = Math.min(index, MAX_PENALIZED_POSITION) * PENALTY.perEarlierEquivalent;
-      return buildEquivalentKeys(equivalent, entry.popularity - sensePenalty - penalty);
+      const bonus = equivalent === entry.hanViet && equivalent.includes(' ') ? COGNATE_BONUS : 0;
+      return buildEquivalentKeys(equivalent, entry.popularity + bonus - sensePenalty - penalty);
     });
   });
   return deduplicateKeys(keys);

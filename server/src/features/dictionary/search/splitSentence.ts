@@ -32,10 +32,13 @@ const WORD_BOUNDARY_PATTERN = /[\s\p{P}]|.を|を.|[はがにでともへ][\p{sc
 const DEPENDENT_CHARACTER_PATTERN = /^[ぁぃぅぇぉゃゅょァィゥェォャュョッー々]/;
 
 function getWordCost(item: SearchItem, text: string, score: number, isLast: boolean): number {
-  const isShortReading = /^[ぁ-ゖ]{1,2}$/.test(text) && listKanji(item.word).length > 0;
+  const isReading = /^[ぁ-ゖ]+$/.test(text) && listKanji(item.word).length > 0;
+  const isUnlikelyReading = isReading && (text.length <= 2 || item.untranslated);
   const hidesParticle = /\p{sc=Han}は$/u.test(text) && !isLast;
   const isStem = item.match.inflections?.at(-1) === 'stem' && !/\p{sc=Han}/u.test(text);
-  return WORD_COST - score + (isShortReading || hidesParticle || isStem ? UNLIKELY_WORD_COST : 0);
+  return (
+    WORD_COST - score + (isUnlikelyReading || hidesParticle || isStem ? UNLIKELY_WORD_COST : 0)
+  );
 }
 
 /** Finds the cheapest sequence of dictionary words that covers `unitCount` units. */
@@ -56,8 +59,7 @@ async function findCheapestSplit(database: Queryable, unitCount: number, lookups
     }
     paths.push(best);
   }
-  const items = paths.at(-1)?.items ?? [];
-  return items.filter((item, index) => items.findIndex(({ id }) => id === item.id) === index);
+  return paths.at(-1)?.items ?? [];
 }
 
 function toSpanLookup(lookup: Lookup, text: string, start: number, end: number): SpanLookup {
@@ -65,7 +67,7 @@ function toSpanLookup(lookup: Lookup, text: string, start: number, end: number):
   return { ...lookup, start, end, match };
 }
 
-/** Returns the words of `sentence` in order, each once. */
+/** Returns the words of `sentence` in order. */
 export function splitJapaneseSentence(database: Queryable, sentence: string) {
   const characters = Array.from(sentence.normalize('NFKC'));
   const lookups: SpanLookup[] = [];

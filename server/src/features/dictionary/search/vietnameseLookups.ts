@@ -12,7 +12,8 @@ const SPELLING_BONUS = { accented: 2000, unaccented: 12 };
 const CLASSIFIER_PENALTY = 25;
 const UNFINISHED_SYLLABLE_PENALTY = 60;
 const MIN_UNFINISHED_LENGTH = 4;
-const MAX_PARTIAL_COUNT = 25;
+const MAX_HAN_VIET_COUNT = 15;
+const MAX_PARTIAL_COUNT = 20;
 
 /** Looks up `text` as a whole Vietnamese equivalent. */
 export function createMeaningLookup(text: string, score: number): Lookup {
@@ -41,7 +42,13 @@ export function createVietnameseLookups(query: string, scores: VietnameseScores)
   };
   const lookups: Lookup[] = [
     whole,
-    { ...whole, kind: 'hanViet', score: getScore(scores.hanViet), match: { type: 'hanViet' } },
+    {
+      ...whole,
+      kind: 'hanViet',
+      score: getScore(scores.hanViet),
+      limit: MAX_HAN_VIET_COUNT,
+      match: { type: 'hanViet' },
+    },
     partial,
     { ...partial, kind: 'meaningPart' },
   ];
