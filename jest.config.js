@@ -23,7 +23,9 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   // Metro bundles the source too. The CommonJS build's worklets capture all of react-native.
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
-  transform: { '\\.mjs$': 'babel-jest' },
+  // The id names the cache directory, and by default depends on the checkout's path.
+  id: 'hasu',
+  transform: { '\\.(m?js|tsx?)$': './test/support/jest/babelTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   globalSetup: './test/support/jest/globalSetup.ts',
   globalTeardown: './test/support/jest/globalTeardown.ts',
