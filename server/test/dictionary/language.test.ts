@@ -39,7 +39,7 @@ describe('conjugation', () => {
   test('deinflection finds the dictionary form of every conjugated form', () => {
     const endings = fc.constantFrom(
       ...[...'うくぐすつぬぶむる'].map((ending) => [ending, 'godan']),
-      ['る', 'ichidan'],
+      ['べる', 'ichidan'],
       ['くる', 'kuru'],
       ['ずる', 'zuru'],
       ['い', 'iAdjective'],

@@ -1,6 +1,6 @@
 import type { InflectionName } from './inflectionNames.js';
 import { INFLECTION_RULES, type InflectionRule } from './inflectionRules.js';
-import { isWordClass, type WordClass } from './wordClasses.js';
+import { canBelongToClass, isWordClass, type WordClass } from './wordClasses.js';
 
 /** A dictionary form that the text may be an inflection of, if it exists with `wordClass`. */
 export interface Deinflection {
@@ -17,21 +17,22 @@ interface Derivation {
 
 const MAX_RULE_COUNT = 8;
 
-const rulesByLastCharacter = new Map<string, InflectionRule[]>();
+const MAX_SUFFIX_LENGTH = Math.max(...INFLECTION_RULES.map((rule) => rule.suffix.length));
+
+const rulesBySuffix = new Map<string, InflectionRule[]>();
 for (const rule of INFLECTION_RULES) {
-  const lastCharacter = rule.suffix.slice(-1);
-  rulesByLastCharacter.set(lastCharacter, [
-    ...(rulesByLastCharacter.get(lastCharacter) ?? []),
-    rule,
-  ]);
+  rulesBySuffix.set(rule.suffix, [...(rulesBySuffix.get(rule.suffix) ?? []), rule]);
 }
 
+/** Returns the rules that can have produced the derivation's text, the longest suffix first. */
 function findRules({ text, rules: [outerRule] }: Derivation): InflectionRule[] {
-  const rules = (rulesByLastCharacter.get(text.slice(-1)) ?? []).filter(
-    (rule) =>
-      (!outerRule || rule.resultClass === outerRule.baseClass) && text.endsWith(rule.suffix),
-  );
-  return outerRule ? rules : [...rules, ...(rulesByLastCharacter.get('') ?? [])];
+  const rules: InflectionRule[] = [];
+  for (let start = Math.max(0, text.length - MAX_SUFFIX_LENGTH); start <= text.length; start += 1) {
+    for (const rule of rulesBySuffix.get(text.slice(start)) ?? []) {
+      if (!outerRule || rule.resultClass === outerRule.baseClass) rules.push(rule);
+    }
+  }
+  return rules;
 }
 
 function getInflectionNames(rules: InflectionRule[]): InflectionName[] {
@@ -61,7 +62,7 @@ export function deinflect(text: string): Deinflection[] {
       visited.add(visitKey);
       const rules = [rule, ...derivation.rules];
       queue.push({ text: baseText, rules });
-      if (isWordClass(rule.baseClass)) {
+      if (isWordClass(rule.baseClass) && canBelongToClass(baseText, rule.baseClass)) {
         const inflections = getInflectionNames(rules);
         deinflections.push({ text: baseText, wordClass: rule.baseClass, inflections });
       }

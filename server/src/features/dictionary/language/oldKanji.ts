@@ -42,5 +42,5 @@ const MODERN_KANJI = new Map(
 
 /** 學校 becomes 学校. */
 export function modernizeKanji(text: string): string {
-  return Array.from(text, (character) => MODERN_KANJI.get(character) ?? character).join('');
+  return text.replace(/\p{sc=Han}/gu, (kanji) => MODERN_KANJI.get(kanji) ?? kanji);
 }

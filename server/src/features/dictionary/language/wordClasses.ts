@@ -36,3 +36,18 @@ export function getWordClasses(tags: string[]): WordClass[] {
 export function toWordClassMask(wordClasses: WordClass[]): number {
   return wordClasses.reduce((mask, name) => mask | (1 << WORD_CLASSES.indexOf(name)), 0);
 }
+
+/** How the words of a class end, where the inflection rules alone allow more. */
+const ENDING_PATTERNS: Partial<Record<WordClass, RegExp>> = {
+  ichidan: /[いきぎしじちぢにひびぴみりえけげせぜてでねへべぺめれ〆\p{sc=Han}]る$/u,
+  ichidanKureru: /[く呉]れる$/,
+  godanIku: /[いゆてで行逝往]く$/,
+  godanTou: /[とどこもま\p{sc=Han}]う$/u,
+  godanAru: /[あ有在]る$/,
+  godanHonorific: /[さゃざな下座有仰]る$/,
+};
+
+/** Rules out a dictionary form that no word of `wordClass` has, such as the ichidan verb ねこる. */
+export function canBelongToClass(word: string, wordClass: WordClass): boolean {
+  return ENDING_PATTERNS[wordClass]?.test(word) ?? true;
+}

@@ -9,8 +9,8 @@ export interface Hit {
   summary: EntrySummary;
 }
 
-/** The best keys of each lookup in $1. */
-const HITS_SQL = `
+/** The best keys of each lookup in $1, as many as the SQL expression `limit` gives. */
+const buildHitsSql = (limit: string) => `
   SELECT lookup.index, hit.entry_id, lookup.score + hit.score AS score
   FROM json_to_recordset($1) AS lookup (
     index integer, kind dictionary_key_kind, key text, last_key text,
@@ -23,22 +23,25 @@ const HITS_SQL = `
     WHERE kind = lookup.kind AND key BETWEEN lookup.key AND coalesce(lookup.last_key, lookup.key)
       AND (lookup.mask IS NULL OR word_classes & lookup.mask <> 0)
     ORDER BY score DESC, entry_id
-    LIMIT coalesce(lookup.max_count, ${MAX_RESULT_COUNT})
+    LIMIT ${limit}
   ) hit`;
 
 const HIT_COLUMNS = `index AS "lookupIndex", score,
   (SELECT summary FROM dictionary_entries WHERE id = entry_id) AS summary`;
 
+/** Two hits a lookup, since the best one may be an unlikely word in a sentence. */
 const ALL_HITS_STATEMENT = {
   name: 'find_dictionary_hits',
-  text: `SELECT ${HIT_COLUMNS} FROM (${HITS_SQL}) hits`,
+  text: `SELECT ${HIT_COLUMNS} FROM (${buildHitsSql('2')}) hits`,
 };
 
 const BEST_HITS_STATEMENT = {
   name: 'find_best_dictionary_hits',
   text: `SELECT ${HIT_COLUMNS}
     FROM (
-      SELECT DISTINCT ON (entry_id) * FROM (${HITS_SQL}) hits ORDER BY entry_id, score DESC, index
+      SELECT DISTINCT ON (entry_id) *
+      FROM (${buildHitsSql(`coalesce(lookup.max_count, ${MAX_RESULT_COUNT})`)}) hits
+      ORDER BY entry_id, score DESC, index
     ) best_hits
     ORDER BY score DESC, entry_id
     LIMIT ${MAX_RESULT_COUNT}`,
@@ -64,7 +67,7 @@ async function queryHits(
   return (await database.query<Hit>({ ...statement, values: [JSON.stringify(records)] })).rows;
 }
 
-/** Every hit of every lookup, in no order. */
+/** The best hits of each lookup, in no order. */
 export const findAllHits = (database: Queryable, lookups: Lookup[]) =>
   queryHits(database, ALL_HITS_STATEMENT, lookups);
 

@@ -1,21 +1,29 @@
 import type { Queryable } from '../../../database/pool.js';
-import { listKanji, toJapaneseKey } from '../language/japaneseText.js';
+import { toJapaneseKey } from '../language/japaneseText.js';
 import { modernizeKanji } from '../language/oldKanji.js';
-import type { SearchItem } from '../schemas.js';
+import type { EntrySummary, Match, SearchItem } from '../schemas.js';
 import { createWordLookups } from './japaneseLookups.js';
 import type { Lookup } from './lookup.js';
-import { findAllHits, toSearchItem } from './queries.js';
+import { findAllHits, toSearchItem, type Hit } from './queries.js';
 import { createMeaningLookup } from './vietnameseLookups.js';
 
-/** A lookup of the units (characters or syllables) from `start` up to, not including, `end`. */
-interface SpanLookup extends Lookup {
+/** The units (characters or syllables) from `start` up to, not including, `end`. */
+interface Span {
   start: number;
   end: number;
+  text: string;
+  lookups: Lookup[];
+}
+
+interface Candidate {
+  span: Span;
+  hit: Hit;
+  cost: number;
 }
 
 interface Path {
   cost: number;
-  items: SearchItem[];
+  words: Candidate[];
 }
 
 /** A word costs this less its score, so the split prefers few and popular words. */
@@ -29,81 +37,82 @@ const MAX_SYLLABLE_COUNT = 5;
 
 /** No word spans punctuation, を, or a particle before kanji or katakana. */
 const WORD_BOUNDARY_PATTERN = /[\s\p{P}]|.を|を.|[はがにでともへ][\p{sc=Han}ァ-ヶ]/u;
-const DEPENDENT_CHARACTER_PATTERN = /^[ぁぃぅぇぉゃゅょァィゥェォャュョッー々]/;
 
-function getWordCost(item: SearchItem, text: string, score: number, isLast: boolean): number {
-  const isReading = /^[ぁ-ゖ]+$/.test(text) && listKanji(item.word).length > 0;
-  const isUnlikelyReading = isReading && (text.length <= 2 || item.untranslated);
-  const hidesParticle = /\p{sc=Han}は$/u.test(text) && !isLast;
-  const isStem = item.match.inflections?.at(-1) === 'stem' && !/\p{sc=Han}/u.test(text);
-  return (
-    WORD_COST - score + (isUnlikelyReading || hidesParticle || isStem ? UNLIKELY_WORD_COST : 0)
-  );
+/** Whether a word can start at `index`: not before a small kana, nor inside 2027 or JLPT. */
+function canSplitAt(characters: string[], index: number): boolean {
+  const pair = `${characters[index - 1] ?? ' '}${characters[index] ?? ' '}`;
+  return !/[ぁぃぅぇぉゃゅょァィゥェォャュョッー々]$|^[a-z\d]{2}$/i.test(pair);
+}
+
+function isUnlikelyWord(text: string, word: EntrySummary, match: Match | undefined): boolean {
+  if (!/^[ぁ-ゖ]+$/.test(text)) return /\p{sc=Han}は$/u.test(text);
+  if (match?.inflections?.at(-1) === 'stem') return true;
+  return word.word !== word.reading && (text.length <= 2 || word.untranslated);
 }
 
 /** Finds the cheapest sequence of dictionary words that covers `unitCount` units. */
-async function findCheapestSplit(database: Queryable, unitCount: number, lookups: SpanLookup[]) {
-  const hits = await findAllHits(database, lookups);
-  const paths: Path[] = [{ cost: 0, items: [] }];
+async function findCheapestSplit(
+  database: Queryable,
+  unitCount: number,
+  spans: Span[],
+): Promise<SearchItem[]> {
+  const lookups = spans.flatMap((span) => span.lookups);
+  const lookupSpans = spans.flatMap((span) => span.lookups.map(() => span));
+  const candidates = (await findAllHits(database, lookups)).flatMap((hit): Candidate[] => {
+    const span = lookupSpans[hit.lookupIndex];
+    if (!span) return [];
+    const isUnlikely = isUnlikelyWord(span.text, hit.summary, lookups[hit.lookupIndex]?.match);
+    return [{ span, hit, cost: WORD_COST - hit.score + (isUnlikely ? UNLIKELY_WORD_COST : 0) }];
+  });
+
+  let best: Path = { cost: 0, words: [] };
+  const paths = [best];
   for (let end = 1; end <= unitCount; end += 1) {
-    const previous = paths[end - 1] ?? { cost: 0, items: [] };
-    let best: Path = { cost: previous.cost + UNKNOWN_UNIT_COST, items: previous.items };
-    for (const hit of hits) {
-      const lookup = lookups[hit.lookupIndex];
-      const path = lookup?.end === end ? paths[lookup.start] : undefined;
-      if (!path) continue;
-      const item = toSearchItem(hit, lookups);
-      const cost =
-        path.cost + getWordCost(item, item.match.text ?? '', hit.score, end === unitCount);
-      if (cost < best.cost) best = { cost, items: [...path.items, item] };
+    best = { cost: best.cost + UNKNOWN_UNIT_COST, words: best.words };
+    for (const candidate of candidates) {
+      const path = candidate.span.end === end ? paths[candidate.span.start] : undefined;
+      if (!path || path.cost + candidate.cost >= best.cost) continue;
+      best = { cost: path.cost + candidate.cost, words: [...path.words, candidate] };
     }
     paths.push(best);
   }
-  return paths.at(-1)?.items ?? [];
-}
-
-function toSpanLookup(lookup: Lookup, text: string, start: number, end: number): SpanLookup {
-  const match = { ...lookup.match, type: 'sentencePart', text } as const;
-  return { ...lookup, start, end, match };
+  return best.words.map(({ span, hit }) => {
+    const item = toSearchItem(hit, lookups);
+    return { ...item, match: { ...item.match, type: 'sentencePart', text: span.text } };
+  });
 }
 
 /** Returns the words of `sentence` in order. */
 export function splitJapaneseSentence(database: Queryable, sentence: string) {
   const characters = Array.from(sentence.normalize('NFKC'));
-  const lookups: SpanLookup[] = [];
+  const spans: Span[] = [];
   for (let start = 0; start < characters.length; start += 1) {
+    if (!canSplitAt(characters, start)) continue;
     const lastEnd = Math.min(characters.length, start + MAX_INFLECTED_LENGTH);
     for (let end = start + 1; end <= lastEnd; end += 1) {
       const text = characters.slice(start, end).join('');
-      if (WORD_BOUNDARY_PATTERN.test(text) || DEPENDENT_CHARACTER_PATTERN.test(text)) break;
-      if (DEPENDENT_CHARACTER_PATTERN.test(characters[end] ?? '')) continue;
-      // A Latin letter or a digit is an entry too, but not as a piece of a longer run.
-      if (
-        /^[a-z\d]+$/i.test(text) &&
-        /[a-z\d]/i.test(`${characters[start - 1] ?? ''}${characters[end] ?? ''}`)
-      )
-        continue;
-      for (const lookup of createWordLookups(modernizeKanji(toJapaneseKey(text)), text, 0)) {
-        if (lookup.key.length > MAX_WORD_LENGTH) continue;
-        // Two hits, since the best one may be an unlikely word in a sentence.
-        lookups.push({ ...toSpanLookup(lookup, text, start, end), limit: 2 });
-      }
+      if (WORD_BOUNDARY_PATTERN.test(text)) break;
+      if (!canSplitAt(characters, end)) continue;
+      const lookups = createWordLookups(modernizeKanji(toJapaneseKey(text)), text, 0).filter(
+        ({ key }) => key.length <= MAX_WORD_LENGTH,
+      );
+      spans.push({ start, end, text, lookups });
     }
   }
-  return findCheapestSplit(database, characters.length, lookups);
+  return findCheapestSplit(database, characters.length, spans);
 }
 
 /** Returns a Japanese word for each Vietnamese word of `phrase`, in order. */
 export function splitVietnamesePhrase(database: Queryable, phrase: string) {
   const syllables = phrase.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
   if (syllables.length < 2) return Promise.resolve([]);
-  const lookups: SpanLookup[] = [];
+  const spans: Span[] = [];
   for (let start = 0; start < syllables.length; start += 1) {
     const lastEnd = Math.min(syllables.length, start + MAX_SYLLABLE_COUNT);
     for (let end = start + 1; end <= lastEnd; end += 1) {
       const text = syllables.slice(start, end).join(' ');
-      lookups.push({ ...toSpanLookup(createMeaningLookup(text, 0), text, start, end), limit: 1 });
+      spans.push({ start, end, text, lookups: [createMeaningLookup(text, 0)] });
     }
   }
-  return findCheapestSplit(database, syllables.length, lookups);
+  return findCheapestSplit(database, syllables.length, spans);
 }
