@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import type { PagedQuery } from '../hooks/usePagedQuery';
@@ -17,6 +17,7 @@ interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
   'numColumns' | 'getItemType' | 'extraData'
 > {
+  ref?: Ref<FlashListRef<Item>>;
   query: PagedQuery<Item>;
   getKey: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactElement;

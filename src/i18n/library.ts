@@ -1,3 +1,51 @@
 import { defineTranslations } from './defineTranslations';
 
-export const library = defineTranslations({ vi: {}, ja: {} });
+export const library = defineTranslations({
+  vi: {
+    types: {
+      thread: 'Bài viết',
+      reply: 'Trả lời',
+      review: 'Đánh giá',
+      job: 'Việc làm',
+      shop: 'Cửa hàng',
+      listing: 'Tin bán hàng',
+      message: 'Tin nhắn',
+      member: 'Thành viên',
+      place: 'Địa điểm',
+      order: 'Đơn hàng',
+      news: 'Tin tức',
+      video: 'Video',
+      correction: 'Góp ý từ điển',
+      rate: 'Tỷ giá',
+      forecast: 'Dự báo',
+    },
+    noSaved: 'Chưa lưu mục nào',
+    noSavedHint:
+      'Chạm vào dấu trang trên bài viết, việc làm, địa điểm hay tin tức để xem lại tại đây.',
+    noPosts: 'Chưa có bài nào',
+    noPostsHint: 'Bài viết, trả lời, đánh giá và tin bạn đăng sẽ hiện ở đây.',
+  },
+  ja: {
+    types: {
+      thread: '投稿',
+      reply: '返信',
+      review: 'レビュー',
+      job: '求人',
+      shop: 'ショップ',
+      listing: '出品',
+      message: 'メッセージ',
+      member: 'メンバー',
+      place: 'スポット',
+      order: '実習募集',
+      news: 'ニュース',
+      video: '動画',
+      correction: '辞書の修正提案',
+      rate: '為替',
+      forecast: '天気予報',
+    },
+    noSaved: '保存した項目はありません',
+    noSavedHint: '投稿や求人、スポット、ニュースのブックマークをタップすると、ここに表示されます。',
+    noPosts: 'まだ投稿がありません',
+    noPostsHint: 'あなたの投稿、返信、レビュー、出品がここに表示されます。',
+  },
+});

@@ -6,7 +6,7 @@ import type { AppStore } from './createStore';
 
 /** Refetches open queries on reconnection and on return from the background. */
 export function subscribeToDevice(store: AppStore, connectivity: Connectivity): () => void {
-  const { onOnline, onFocus } = baseApi.internalActions;
+  const { onOnline, onFocus, onFocusLost } = baseApi.internalActions;
 
   const unsubscribeConnectivity = connectivity.subscribe((isConnected) => {
     if (isConnected === store.getState().connectivity.isConnected) return;
@@ -14,7 +14,7 @@ export function subscribeToDevice(store: AppStore, connectivity: Connectivity): 
     if (isConnected) store.dispatch(onOnline());
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') store.dispatch(onFocus());
+    store.dispatch(appState === 'active' ? onFocus() : onFocusLost());
   });
 
   return () => {

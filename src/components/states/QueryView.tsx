@@ -12,17 +12,21 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders the loading, error, removed and offline states around one resource. */
-export function QueryView<Data>({
-  query: { data, error, refetch },
+/** Takes the place of a resource that is loading or could not be loaded. */
+export function PendingState({
+  query: { error, refetch },
   skeleton = <PageSkeleton />,
-  children,
-}: QueryViewProps<Data>) {
-  if (data === undefined) return error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
+}: Omit<QueryViewProps<unknown>, 'children'>) {
+  return error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
+}
+
+/** Renders the loading, error, removed and offline states around one resource. */
+export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
+  if (query.data === undefined) return <PendingState query={query} skeleton={skeleton} />;
   return (
     <>
-      {error && <StaleContentNotice error={error} onRetry={refetch} />}
-      {children(data)}
+      {query.error && <StaleContentNotice error={query.error} onRetry={query.refetch} />}
+      {children(query.data)}
     </>
   );
 }

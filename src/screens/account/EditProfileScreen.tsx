@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUpdateMeMutation } from '../../api/account';
 import { fieldRules } from '../../api/fieldRules';
@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useToast } from '../../components/Toast';
 import { useForm } from '../../hooks/useForm';
+import { useLeaveForm } from '../../hooks/useLeaveForm';
 import { toFormImages, toImageUrls } from '../../lib/formImages';
 
 const COUNTRIES = ['VN', 'JP'] as const;
@@ -19,7 +20,7 @@ const COUNTRIES = ['VN', 'JP'] as const;
 export function EditProfileScreen({ route }: StaticScreenProps<{ user: Schemas['User'] }>) {
   const { user } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leaveForm = useLeaveForm();
   const showToast = useToast();
   const [updateMe] = useUpdateMeMutation();
   const form = useForm({
@@ -37,7 +38,7 @@ export function EditProfileScreen({ route }: StaticScreenProps<{ user: Schemas['
       const avatarUrl = toImageUrls(avatars)[0] ?? null;
       await updateMe({ ...values, avatarUrl, cityId: city?.id ?? null }).unwrap();
       showToast({ message: t('account.profile.saved') });
-      navigation.goBack();
+      leaveForm();
     },
   });
   const { cityId: city, country } = form.values;

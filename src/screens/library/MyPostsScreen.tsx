@@ -1,5 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useListMyPostsInfiniteQuery } from '../../api/library';
+import type { Schemas } from '../../api/types';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/states/EmptyState';
+import { RowsSkeleton } from '../../components/states/Skeleton';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { ContentRow } from './ContentRow';
+import { TypeFilter } from './TypeFilter';
+
+const TYPES = ['thread', 'reply', 'review', 'job', 'listing', 'shop'] as const;
 
 export function MyPostsScreen() {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [targetType, setTargetType] = useState<Schemas['PostType']>();
+  const query = usePagedQuery(['myPosts', targetType], useListMyPostsInfiniteQuery({ targetType }));
+
+  return (
+    <Screen title={t('me.rows.MyPosts')}>
+      <TypeFilter types={TYPES} value={targetType} onChange={setTargetType} />
+      <PagedList
+        query={query}
+        getKey={(item) => item.targetId}
+        renderItem={(item) => <ContentRow item={item} />}
+        skeleton={<RowsSkeleton thumbnailSize={56} />}
+        empty={
+          <EmptyState
+            icon={SquarePen}
+            title={t('library.noPosts')}
+            message={t('library.noPostsHint')}
+            action={{
+              label: t('forum.newThread'),
+              onPress: () => navigation.navigate('ThreadForm', {}),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

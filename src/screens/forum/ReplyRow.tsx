@@ -1,0 +1,69 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { fieldRules } from '../../api/fieldRules';
+import { useDeleteReplyMutation, useUpdateReplyMutation } from '../../api/forum';
+import type { Schemas } from '../../api/types';
+import { AuthorLink } from '../../components/content/Author';
+import { ContentMenuButton } from '../../components/content/ContentMenuButton';
+import { StatusTag } from '../../components/content/StatusTag';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { TextField } from '../../components/form/TextField';
+import { useSheet } from '../../components/sheets/SheetContext';
+import { useForm } from '../../hooks/useForm';
+import { LookupText } from '../dictionary/LookupText';
+import { usePostCaption } from './usePostCaption';
+
+type Reply = Schemas['Reply'];
+
+function ReplyEditForm({ reply, onSaved }: { reply: Reply; onSaved: () => void }) {
+  const { t } = useTranslation();
+  const [updateReply] = useUpdateReplyMutation();
+  const form = useForm({
+    draftKey: `replyEdit:${reply.id}`,
+    initialValues: { body: reply.body },
+    rules: fieldRules.updateReply,
+    onSubmit: (data) => updateReply({ id: reply.id, data }).unwrap().then(onSaved),
+  });
+  return (
+    <View className="gap-4 px-4">
+      <TextField {...form.getField('body')} label={t('forum.fields.body')} multiline />
+      <SubmitButton form={form} label={t('common.saveChanges')} />
+    </View>
+  );
+}
+
+export const ReplyRow = memo(function ReplyRow({ reply }: { reply: Reply }) {
+  const { t } = useTranslation();
+  const openSheet = useSheet();
+  const caption = usePostCaption(reply);
+  const [deleteReply] = useDeleteReplyMutation();
+
+  function editReply() {
+    return openSheet({
+      title: t('forum.editReply'),
+      render: (close) => <ReplyEditForm reply={reply} onSaved={() => close()} />,
+    });
+  }
+
+  return (
+    <View className="gap-1 pb-3.5 pl-4 pt-2">
+      <View className="flex-row items-center gap-1 pr-1.5">
+        <View className="flex-1 flex-row">
+          <AuthorLink author={reply.author} caption={caption} />
+        </View>
+        <StatusTag status={reply.status} />
+        <ContentMenuButton
+          color="tertiary"
+          targetType="reply"
+          targetId={reply.id}
+          author={reply.author}
+          isHidden={reply.status === 'hidden'}
+          onEdit={editReply}
+          onDelete={() => deleteReply(reply.id).unwrap()}
+        />
+      </View>
+      <LookupText className="pl-[46px] pr-4">{reply.body}</LookupText>
+    </View>
+  );
+});
