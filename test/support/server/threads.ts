@@ -1,6 +1,5 @@
-import type { Session } from './accounts';
 import { callApi } from './callApi';
-import type { TestServer } from './startServer';
+import type { Session, TestServer } from './startServer';
 
 export function createThread(server: TestServer, { token }: Session, title: string, fields = {}) {
   return callApi<{ id: string }>(server, 'POST /threads', {
