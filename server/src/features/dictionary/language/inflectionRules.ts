@@ -1,8 +1,8 @@
 import type { InflectionName } from './inflectionNames.js';
 import type { WordClass } from './wordClasses.js';
 
-/** Besides words, three inflected forms take further endings: ます, て and た. */
-export type InflectionClass = WordClass | 'masuForm' | 'teForm' | 'taForm';
+/** Besides words, four inflected forms take further endings: ます, て, た and the negative ん. */
+export type InflectionClass = WordClass | 'masuForm' | 'teForm' | 'taForm' | 'nForm';
 
 /** Replacing `baseSuffix` of a `baseClass` word by `suffix` gives the form called `name`. */
 export interface InflectionRule {
@@ -46,7 +46,8 @@ const VERB_STEMS: [WordClass, string, string][] = [
 /** Name, stem, endings (the standard one first) and result class of each verb form. */
 const VERB_FORMS: [InflectionName, StemName, string, InflectionClass?][] = [
   ['negative', 'a', 'ない', 'iAdjective'],
-  ['negative', 'a', 'ん んかった へん ぬ ず ねえ'],
+  ['negative', 'a', 'ん へん', 'nForm'],
+  ['negative', 'a', 'ぬ ず ねえ'],
   ['without', 'a', 'ないで', 'teForm'],
   ['without', 'a', 'ずに'],
   ['polite', 'i', 'ます', 'masuForm'],
@@ -107,6 +108,7 @@ const OTHER_FORMS: [InflectionName | null, InflectionClass, string, string, Infl
   ['imperative', 'masuForm', 'ます', 'ませ'],
   ['question', 'masuForm', '-', 'か'],
 
+  ['past', 'nForm', '-', 'かった', 'taForm'],
   ['conditionalTara', 'taForm', '-', 'ら'],
   ['listing', 'taForm', '-', 'り'],
   ['polite', 'taForm', '-', 'です んです'],

@@ -11,7 +11,9 @@ const PENALTY = {
   perInflection: 10,
   /** 休み is the noun before it is the stem of 休む. */
   bareStem: 45,
-  mixedSpelling: 20,
+  /** 立てます is 立てる before it is the potential form of 立つ. */
+  derivedVerb: 20,
+  mixedSpelling: 60,
   vowelLength: 30,
   alternativeSpelling: 15,
 };
@@ -27,7 +29,11 @@ export interface JapaneseScores {
 function createInflectedLookup(deinflection: Deinflection, score: number): Lookup {
   const { text, wordClass, inflections } = deinflection;
   const isBareStem = /^(?:stem|imperative)$/.test(inflections.at(-1) ?? '');
-  const penalty = inflections.length * PENALTY.perInflection + (isBareStem ? PENALTY.bareStem : 0);
+  const isDerivedVerb = /^(?:potential|causative)$/.test(inflections[0] ?? '');
+  const penalty =
+    inflections.length * PENALTY.perInflection +
+    (isBareStem ? PENALTY.bareStem : 0) +
+    (isDerivedVerb ? PENALTY.derivedVerb : 0);
   return {
     kind: 'japanese',
     key: text,

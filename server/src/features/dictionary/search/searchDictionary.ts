@@ -60,7 +60,7 @@ export async function searchDictionary(
   const items = hits.map((hit) => toSearchItem(hit, lookups));
   const hasWholeMatch = hits.some(({ lookupIndex }) => {
     const lookup = lookups[lookupIndex];
-    return !lookup?.lastKey && lookup?.match.type !== 'related';
+    return !lookup?.lastKey && lookup?.kind !== 'kanaPrefix' && lookup?.kind !== 'kanji';
   });
   const translatedItems = items.filter((item) => !item.untranslated);
   if (hasWholeMatch || translatedItems.length >= MIN_PARTIAL_RESULT_COUNT) return items;

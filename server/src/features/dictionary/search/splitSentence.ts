@@ -29,14 +29,14 @@ interface Path {
 /** A word costs this less its score, so the split prefers few and popular words. */
 const WORD_COST = 260;
 const UNKNOWN_UNIT_COST = 400;
-/** し alone is rarely 四, and 今日は inside a sentence is 今日 and は. */
+/** In a sentence, し is rarely 四, パンと is not パント, and 今日は is 今日 and は. */
 const UNLIKELY_WORD_COST = 110;
 const MAX_WORD_LENGTH = 10;
 const MAX_INFLECTED_LENGTH = 18;
 const MAX_SYLLABLE_COUNT = 5;
 
-/** No word spans punctuation, を, or a particle before kanji or katakana. */
-const WORD_BOUNDARY_PATTERN = /[\s\p{P}]|.を|を.|[はがにでともへ][\p{sc=Han}ァ-ヶ]/u;
+/** No word spans punctuation or a particle, except after its first character (間に合う). */
+const WORD_BOUNDARY_PATTERN = /[\s\p{P}]|^を.|..を|(?:^|..)[はがにでともへ][\p{sc=Han}ァ-ヶ]/u;
 
 /** Whether a word can start at `index`: not before a small kana, nor inside 2027 or JLPT. */
 function canSplitAt(characters: string[], index: number): boolean {
@@ -45,6 +45,7 @@ function canSplitAt(characters: string[], index: number): boolean {
 }
 
 function isUnlikelyWord(text: string, word: EntrySummary, match: Match | undefined): boolean {
+  if (/[ぁ-ゖ]/.test(text) && /^[ァ-ヶー]+$/.test(word.word) && !match?.inflections) return true;
   if (!/^[ぁ-ゖ]+$/.test(text)) return /\p{sc=Han}は$/u.test(text);
   if (match?.inflections?.at(-1) === 'stem') return true;
   return word.word !== word.reading && (text.length <= 2 || word.untranslated);
@@ -93,9 +94,10 @@ export function splitJapaneseSentence(database: Queryable, sentence: string) {
       const text = characters.slice(start, end).join('');
       if (WORD_BOUNDARY_PATTERN.test(text)) break;
       if (!canSplitAt(characters, end)) continue;
-      const lookups = createWordLookups(modernizeKanji(toJapaneseKey(text)), text, 0).filter(
-        ({ key }) => key.length <= MAX_WORD_LENGTH,
-      );
+      const spanKey = toJapaneseKey(text);
+      const lookups = [...new Set([spanKey, modernizeKanji(spanKey)])]
+        .flatMap((key) => createWordLookups(key, text, 0))
+        .filter(({ key }) => key.length <= MAX_WORD_LENGTH);
       spans.push({ start, end, text, lookups });
     }
   }
