@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { conjugate } from '../../src/features/dictionary/language/conjugate.js';
+import { conjugate, listConjugations } from '../../src/features/dictionary/language/conjugate.js';
 import { deinflect } from '../../src/features/dictionary/language/deinflect.js';
 import { alignFurigana } from '../../src/features/dictionary/language/furigana.js';
 import { toJapaneseKey } from '../../src/features/dictionary/language/japaneseText.js';
@@ -34,6 +34,17 @@ describe('conjugation', () => {
       inflections: inflections.split(','),
       text,
     });
+  });
+
+  test.each([
+    ['安心', 'あんしん', 'n,adj-na,vs', '安心します', '安心です'],
+    ['同じ', 'おなじ', 'adj-f,adj-na', '同じです', '同じな'],
+    ['達する', 'たっする', 'vs-s', '達しない', '達さない'],
+  ])('the table of %s (%s, %s) has %s but not %s', (word, reading, tags, included, excluded) => {
+    const texts = listConjugations({ word, reading }, tags.split(',')).map(({ text }) => text);
+
+    expect(texts).toContain(included);
+    expect(texts).not.toContain(excluded);
   });
 
   test('deinflection finds the dictionary form of every conjugated form', () => {

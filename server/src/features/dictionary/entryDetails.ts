@@ -6,11 +6,10 @@ import {
   isTranslated,
   type Entry,
 } from './entry.js';
-import { conjugate } from './language/conjugate.js';
+import { listConjugations } from './language/conjugate.js';
 import { alignFurigana, createReadingGetter } from './language/furigana.js';
 import { listKanji, toDisplaySpelling } from './language/japaneseText.js';
 import { formatRomaji } from './language/romaji.js';
-import { getWordClasses } from './language/wordClasses.js';
 import type { EntryDetails, EntrySummary, KanjiSummary } from './schemas.js';
 import { getPartsOfSpeech, getUsageTags } from './tags.js';
 
@@ -54,7 +53,7 @@ export function buildEntryDetails(
   const senses = listSenses(entry);
   const furigana = alignFurigana(word, reading, createReadingGetter(kanjiByCharacter));
   const firstSenseTags = entry.senses[0]?.tags ?? [];
-  const [wordClass] = getWordClasses(firstSenseTags);
+
   return {
     ...summary,
     isCommon: isCommonEntry(entry),
@@ -64,6 +63,6 @@ export function buildEntryDetails(
     senses,
     otherSpellings: listOtherSpellings(entry, summary),
     kanji: [...new Set(listKanji(word))].flatMap((kanji) => kanjiByCharacter.get(kanji) ?? []),
-    conjugations: wordClass ? conjugate(word, wordClass) : [],
+    conjugations: listConjugations(summary, firstSenseTags),
   };
 }

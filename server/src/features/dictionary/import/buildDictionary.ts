@@ -43,13 +43,17 @@ function setHeadword(entry: Entry, headword: EdictForm): void {
   entry.forms = [headword, ...entry.forms.filter((form) => form !== headword)];
 }
 
-/** Where a word is common with both, its kanji numeral (一人) is shown instead of a digit (１人). */
+/** A word that can be written with a digit (１人) shows its common kanji numeral (一人). */
 function preferKanjiNumeral(entry: Entry): void {
   const hasDigit = ({ word }: EdictForm) => /[０-９]/.test(word);
   const [headword] = entry.forms;
-  if (!headword || !hasDigit(headword)) return;
+  if (!headword || !entry.forms.some(hasDigit)) return;
   const numeralForm = entry.forms.find(
-    (form) => form.isCommon && form.reading === headword.reading && !hasDigit(form),
+    (form) =>
+      form.isCommon &&
+      form.reading === headword.reading &&
+      /[一二三四五六七八九十百千万]/.test(form.word) &&
+      !hasDigit(form),
   );
   if (numeralForm) setHeadword(entry, numeralForm);
 }

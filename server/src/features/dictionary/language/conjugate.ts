@@ -1,6 +1,6 @@
 import type { InflectionName } from './inflectionNames.js';
 import { INFLECTION_RULES, type InflectionClass } from './inflectionRules.js';
-import type { WordClass } from './wordClasses.js';
+import { getWordClasses, type WordClass } from './wordClasses.js';
 
 export interface Conjugation {
   inflections: InflectionName[];
@@ -64,4 +64,22 @@ export function conjugate(word: string, wordClass: WordClass): Conjugation[] {
     const text = applyInflections(word, wordClass, steps);
     return text === undefined ? [] : { inflections, text };
   });
+}
+
+/** The conjugation table of a word whose first sense has the EDICT tags `tags`. */
+export function listConjugations(
+  { word, reading }: { word: string; reading: string },
+  tags: string[],
+): Conjugation[] {
+  const conjugateWithout = (wordClass: WordClass, name: InflectionName) =>
+    conjugate(word, wordClass).filter(({ inflections }) => inflections[0] !== name);
+
+  // A noun that is also an adjective (安心) is mostly conjugated with する.
+  const [wordClass] = getWordClasses(tags[0] === 'n' && tags.includes('vs') ? ['vs'] : tags);
+  if (!wordClass) return [];
+  // 同じ precedes a noun without な.
+  if (tags[0] === 'adj-f') return conjugateWithout(wordClass, 'attributive');
+  // Unlike 愛する, 達する and 関する keep the stem し.
+  const isRegularSuru = wordClass === 'suruSpecial' && /[っん]する$/.test(reading);
+  return isRegularSuru ? conjugateWithout('suru', 'potential') : conjugate(word, wordClass);
 }

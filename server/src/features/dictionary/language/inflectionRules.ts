@@ -38,8 +38,8 @@ const VERB_STEMS: [WordClass, string, string][] = [
   ['kuru', 'くる', 'こ き きて きた くれ こい こよ こられ こられ こさ'],
   ['kuru', '来る', '来 来 来て 来た 来れ 来い 来よ 来られ 来られ 来さ'],
   ['suru', 'する', 'し し して した すれ しろ しよ でき され さ'],
-  ['suruSpecial', 'する', 'さ し して した すれ せよ しよ せ され さ'],
-  ['suruSpecial', 'する', 'し × × × × しろ そ × せられ ×'],
+  ['suruSpecial', 'する', 'さ し して した すれ せ そ せ され さ'],
+  ['suruSpecial', 'する', 'し × × × × しろ しよ × せられ ×'],
   ['zuru', 'ずる', 'じ じ じて じた ずれ じろ じよ じられ じられ じさ'],
 ];
 
@@ -93,6 +93,7 @@ const OTHER_FORMS: [InflectionName | null, InflectionClass, string, string, Infl
   ['potential', 'kuru', '来る', '来れる', 'ichidan'],
   ['imperative', 'ichidan', 'る', 'よ'],
   ['imperative', 'suru', 'する', 'せよ'],
+  ['imperative', 'suruSpecial', 'する', 'せよ'],
   ['negative', 'suru', 'する', 'せず せぬ せん'],
   ['without', 'suru', 'する', 'せずに'],
   ['negative', 'godanAru', 'ある', 'ない', 'iAdjective'],
