@@ -8,6 +8,7 @@ import { SECOND_MS } from './clock.js';
 import type { Context, Dependencies } from './context.js';
 import { features } from './features/index.js';
 import { startPeriodicTasks } from './periodicTasks.js';
+import { attachSocketAdapter } from './socketAdapter.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
 const MAX_SOCKET_MESSAGE_BYTES = 64 * 1024;
@@ -39,6 +40,7 @@ export function startServer(
 
   httpServer.on('request', createApp(context, middleware));
   socketServer.attach(httpServer);
+  const stopSocketAdapter = attachSocketAdapter(context);
   for (const feature of features) feature.registerSocketHandlers?.(context);
   const stopPeriodicTasks = startPeriodicTasks(context);
 
@@ -47,7 +49,7 @@ export function startServer(
     // Closing the socket server also closes the HTTP server to which it is attached.
     await Promise.all([socketServer.close(), stopPeriodicTasks()]);
     clearTimeout(timeout);
-    await context.database.end();
+    await Promise.all([stopSocketAdapter(), context.database.end()]);
   }
   return { context, stop };
 }
