@@ -51,7 +51,9 @@ describe('message:send', () => {
 
     await expect.poll(() => senderDevice.messages, POLL_OPTIONS).toEqual([message]);
     await expect.poll(() => recipientDevice.messages, POLL_OPTIONS).toEqual([message]);
-    await expect.poll(() => recipientDevice.updates, POLL_OPTIONS).toMatchObject([{ unreadCount: 1 }]);
+    await expect
+      .poll(() => recipientDevice.updates, POLL_OPTIONS)
+      .toMatchObject([{ unreadCount: 1 }]);
     await flushEvents(otherDevice);
     expect([...otherDevice.messages, ...otherDevice.updates]).toEqual([]);
   });
@@ -186,7 +188,12 @@ test.each(['message:send', 'conversation:read'])(
   '%s answers generated input without a server error',
   async (event) => {
     const { sender, conversation, senderDevice } = await connectPair();
-    const value = fc.oneof(fc.jsonValue(), fc.string({ unit: 'binary' }), fc.uuid(), fc.uint8Array());
+    const value = fc.oneof(
+      fc.jsonValue(),
+      fc.string({ unit: 'binary' }),
+      fc.uuid(),
+      fc.uint8Array(),
+    );
     const fields = fc.dictionary(
       fc.constantFrom('conversationId', 'clientId', 'text', 'imageUrl', 'listingId', 'sequence'),
       value,

@@ -81,7 +81,10 @@ describe('images', () => {
     const [message] = await listAllItems(recipient.api, getMessagesPath(conversation));
     const path = message.imageUrl.replace(url, '');
 
-    await guest.get(path).expect(200).expect('Cache-Control', /^private/);
+    await guest
+      .get(path)
+      .expect(200)
+      .expect('Cache-Control', /^private/);
     clock.advance(2 * HOUR_MS);
     await guest.get(path).expect(403);
   });

@@ -13,7 +13,11 @@ const SAMPLE_CONVERSATIONS: [AccountName, SampleMessage[]][] = [
   [
     'secondMember',
     [
-      ['member', 1560, 'Anh Minh ơi, cuối tuần này em xuống Nagoya. Anh biết quán phở nào ngon không ạ?'],
+      [
+        'member',
+        1560,
+        'Anh Minh ơi, cuối tuần này em xuống Nagoya. Anh biết quán phở nào ngon không ạ?',
+      ],
       ['secondMember', 1548, 'Có quán gần ga Kanayama, đi bộ 5 phút thôi.'],
       ['secondMember', 1547, '', NOODLE_BOWL],
       ['member', 1540, 'Nhìn ngon quá! Trưa thứ Bảy anh rảnh không?'],

@@ -1,3 +1,7 @@
+import { useCountUnreadMessagesQuery } from '../../api/chat';
+import { useCurrentUser } from '../../store/hooks';
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  const isGuest = useCurrentUser() === null;
+  return useCountUnreadMessagesQuery(undefined, { skip: isGuest }).currentData?.count ?? 0;
 }

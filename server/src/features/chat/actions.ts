@@ -46,7 +46,11 @@ export async function openConversation(
 /** A repeated `clientId` stores nothing, and gives the first message's id with `isNew` false. */
 async function storeMessage(transaction: Queryable, senderId: string, request: SendRequest) {
   const { conversationId, clientId = randomUUID(), text, imageUrl, listingId } = request;
-  const { otherUserId: recipientId } = await lockConversation(transaction, senderId, conversationId);
+  const { otherUserId: recipientId } = await lockConversation(
+    transaction,
+    senderId,
+    conversationId,
+  );
   const key = { conversationId, senderId, clientId };
   const storedId = await findMessageId(transaction, key);
   if (storedId) return { id: storedId, recipientId, isNew: false };

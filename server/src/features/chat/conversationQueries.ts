@@ -124,7 +124,11 @@ export async function lockConversation(transaction: Queryable, userId: string, i
 /** Returns false if the user had already read up to `sequence`. */
 export async function advanceReadSequence(
   database: Queryable,
-  { userId, conversationId, sequence }: { userId: string; conversationId: string; sequence: number },
+  {
+    userId,
+    conversationId,
+    sequence,
+  }: { userId: string; conversationId: string; sequence: number },
 ): Promise<boolean> {
   const { rowCount } = await database.query(
     `UPDATE conversation_members SET read_sequence = $3

@@ -1,0 +1,110 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import uuid from 'react-native-uuid';
+import { fieldRules } from '../../api/fieldRules';
+import { IconButton } from '../../components/IconButton';
+import { UploadTile } from '../../components/images/UploadTile';
+import { usePickImages } from '../../components/images/usePickImages';
+import { MessageBar } from '../../components/MessageBar';
+import { useForm } from '../../hooks/useForm';
+import { toImageUrls, type FormImage } from '../../lib/formImages';
+import { useConnectedSocket } from './ChatProvider';
+import { ListingCard, type ListingQuote } from './ListingCard';
+import type { OutgoingMessage } from './useOutbox';
+
+interface ComposerProps {
+  conversationId: string;
+  /** Replaces the draft's quote whenever it changes. */
+  listingToQuote: ListingQuote | undefined;
+  onSend: (message: OutgoingMessage) => void;
+}
+
+export function Composer({ conversationId, listingToQuote, onSend }: ComposerProps) {
+  const { t } = useTranslation();
+  const socket = useConnectedSocket();
+  const pickImages = usePickImages();
+  const form = useForm({
+    draftKey: `chat:${conversationId}`,
+    initialValues: { text: '', images: [] as FormImage[], listing: null as ListingQuote | null },
+    rules: fieldRules.sendMessage,
+    async onSubmit({ text, images, listing }, clientId) {
+      const imageUrl = toImageUrls(images)[0] ?? null;
+      const createdAt = new Date().toISOString();
+      onSend({ clientId, text: text.trim(), imageUrl, listing, createdAt });
+    },
+  });
+  const textField = form.getField('text');
+  const imageField = form.getField('images');
+  const { text, images, listing } = form.values;
+  const [image] = images;
+
+  const setQuote = useEffectEvent((quote: ListingQuote) => form.setValues({ listing: quote }));
+  useEffect(() => {
+    if (listingToQuote) setQuote(listingToQuote);
+  }, [listingToQuote]);
+
+  async function attachImage() {
+    const [file] = await pickImages(1);
+    if (file) imageField.onChange([{ key: uuid.v4(), file, url: null }]);
+  }
+
+  function setImageUrl(key: string, url: string) {
+    imageField.onUpdate(([current]) => {
+      if (!current) return [];
+      return [current.key === key ? { ...current, url } : current];
+    });
+  }
+
+  return (
+    <View>
+      {listing && (
+        <View className="px-3 py-2">
+          <ListingCard
+            {...listing}
+            caption={listing.priceText}
+            accessory={
+              <IconButton
+                icon={X}
+                size={20}
+                color="tertiary"
+                label={t('chat.removeQuote')}
+                onPress={() => form.setValues({ listing: null })}
+              />
+            }
+          />
+        </View>
+      )}
+      {image && (
+        <View className="flex-row px-3 py-2">
+          <UploadTile
+            key={image.key}
+            image={image}
+            purpose="chat"
+            onUploaded={(url) => setImageUrl(image.key, url)}
+            onRemove={() => imageField.onChange([])}
+          />
+        </View>
+      )}
+      <MessageBar
+        value={text}
+        onChange={textField.onChange}
+        placeholder={t('chat.placeholder')}
+        sendLabel={t('chat.send')}
+        canSend={socket !== null && (text.trim() !== '' || image !== undefined)}
+        onSend={form.submit}
+        error={textField.error ?? imageField.error}
+        accessory={
+          <IconButton
+            icon={ImagePlus}
+            color="secondary"
+            label={t('images.add')}
+            onPress={attachImage}
+          />
+        }
+      />
+    </View>
+  );
+}

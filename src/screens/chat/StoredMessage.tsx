@@ -1,0 +1,78 @@
+import ShareIcon from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+import { Share, View } from 'react-native';
+import type { Conversation, Message } from '../../api/chat';
+import { useAuthorName } from '../../components/content/Author';
+import { useContentActions } from '../../components/content/useContentActions';
+import type { MenuAction } from '../../components/sheets/ActionMenuButton';
+import { useOptionSheet } from '../../components/sheets/useOptionSheet';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../hooks/useFormatters';
+import { QuotedListing } from './ListingCard';
+import { MessageBubble } from './MessageBubble';
+
+interface StoredMessageProps {
+  message: Message;
+  otherMember: Conversation['otherMember'];
+  /** The last message of a group shows the time. */
+  isLastInGroup: boolean;
+  isNewest: boolean;
+}
+
+export function StoredMessage({
+  message,
+  otherMember,
+  isLastInGroup,
+  isNewest,
+}: StoredMessageProps) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const getAuthorName = useAuthorName();
+  const chooseOption = useOptionSheet();
+  const isOwn = message.senderId !== otherMember.id;
+  const isHidden = message.status === 'hidden';
+  const safetyActions = useContentActions({
+    targetType: 'message',
+    targetId: message.id,
+    author: otherMember,
+    isHidden,
+  });
+
+  const shareAction: MenuAction = {
+    label: t('chat.shareText'),
+    icon: ShareIcon,
+    onPress: () => void Share.share({ message: message.text }),
+  };
+  const actions = [...(message.text ? [shareAction] : []), ...(isOwn ? [] : safetyActions)];
+
+  async function openMenu() {
+    const options = actions.map(({ label, icon }, index) => ({ label, icon, value: index }));
+    const index = await chooseOption({ options });
+    if (index !== undefined) actions[index]?.onPress();
+  }
+
+  return (
+    <MessageBubble
+      isOwn={isOwn}
+      senderName={isOwn ? t('chat.you') : getAuthorName(otherMember)}
+      text={message.text}
+      imageUrl={message.imageUrl}
+      thumbnailUrl={message.thumbnailUrl}
+      quote={message.listingId !== null && <QuotedListing listing={message.listing} />}
+      onOpenMenu={actions.length > 0 ? openMenu : undefined}
+    >
+      {isHidden && (
+        <View>
+          <Tag tone="warning" label={t('content.statuses.hidden')} />
+        </View>
+      )}
+      {isLastInGroup && (
+        <Text variant="tag" weight="regular" color="tertiary" className="px-1 pb-1.5">
+          {formatTime(message.createdAt)}
+          {isOwn && isNewest && ` · ${t('chat.sent')}`}
+        </Text>
+      )}
+    </MessageBubble>
+  );
+}
