@@ -38,6 +38,13 @@
         min-width: 0;
         outline: none;
       }
+      /* As on a phone, a multi-line field grows with its text and a switch keeps its thumb colour. */
+      textarea {
+        field-sizing: content;
+      }
+      div:has(+ input[role='switch']) {
+        background-color: white !important;
+      }
       * {
         scrollbar-width: none;
       }

@@ -47,7 +47,7 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Schemas['
         <Text variant="caption" color="tertiary" numberOfLines={1} className="ml-2 shrink">
           {getAuthorName(thread.author)}
         </Text>
-        <Text variant="caption" color="tertiary" className="grow pr-3">
+        <Text variant="caption" color="tertiary" className="shrink-0 grow pr-3">
           {`\u00a0· ${formatRelativeTime(thread.lastActivityAt)}`}
         </Text>
         <Icon source={MessageSquare} size={16} color="tertiary" />
