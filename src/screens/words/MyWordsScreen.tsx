@@ -1,5 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import BookMarked from 'lucide-react-native/icons/book-marked';
+import Layers from 'lucide-react-native/icons/layers';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { JLPT_LEVELS } from '../../api/dictionary';
+import { ChipGroup } from '../../components/ChipGroup';
+import { FloatingButton } from '../../components/FloatingButton';
+import { IconButton } from '../../components/IconButton';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { useOptionSheet } from '../../components/sheets/useOptionSheet';
+import { EmptyState } from '../../components/states/EmptyState';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../hooks/useFormatters';
+import { filterWords } from '../../lib/filterWords';
+import { useOpenWord } from '../dictionary/useOpenWord';
+import { WordRow } from '../dictionary/WordRow';
+import { SORT_ORDERS, sortWords, type SortOrder } from './sortWords';
+import { useDueCount } from './useDueCount';
+import { useSavedWords } from './useSavedWords';
+
+type LevelFilter = 'all' | (typeof JLPT_LEVELS)[number] | 'other';
 
 export function MyWordsScreen() {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const navigation = useNavigation();
+  const openWord = useOpenWord();
+  const chooseOption = useOptionSheet();
+  const query = useSavedWords({ isMainContent: true });
+  const dueCount = useDueCount()?.dueCount ?? 0;
+  const [text, setText] = useState('');
+  const [level, setLevel] = useState<LevelFilter>('all');
+  const [order, setOrder] = useState<SortOrder>('newest');
+
+  const searchText = useDeferredValue(text);
+  const allWords = useMemo(() => query.data && sortWords(query.data, order), [query.data, order]);
+  const words = useMemo(
+    () =>
+      allWords &&
+      filterWords(allWords, searchText).filter(
+        ({ jlpt }) => level === 'all' || level === (jlpt ?? 'other'),
+      ),
+    [allWords, searchText, level],
+  );
+  const hasWords = Boolean(allWords?.length);
+
+  const levelOptions: { value: LevelFilter; label: string }[] = [
+    { value: 'all', label: t('common.all') },
+    ...JLPT_LEVELS.map((value) => ({ value, label: value })),
+    { value: 'other', label: t('words.otherLevel') },
+  ];
+
+  async function chooseOrder() {
+    const options = SORT_ORDERS.map((value) => ({ value, label: t(`words.orders.${value}`) }));
+    const choice = await chooseOption({ title: t('words.sort'), options, selectedValue: order });
+    if (choice) setOrder(choice);
+  }
+
+  function clearFilters() {
+    setText('');
+    setLevel('all');
+  }
+
+  const empty = hasWords ? (
+    <EmptyState
+      icon={SearchX}
+      title={t('common.noMatch')}
+      message={t('common.noMatchHint')}
+      action={{ label: t('common.clearFilters'), onPress: clearFilters }}
+    />
+  ) : (
+    <EmptyState
+      icon={BookMarked}
+      title={t('words.empty')}
+      message={t('words.emptyHint')}
+      action={{ label: t('words.lookUp'), onPress: () => navigation.navigate('Dictionary') }}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('words.title')}
+      actions={
+        hasWords && <IconButton icon={ArrowDownUp} label={t('words.sort')} onPress={chooseOrder} />
+      }
+    >
+      {hasWords && (
+        <>
+          <View className="px-4 pb-1.5">
+            <SearchField value={text} onChangeText={setText} placeholder={t('words.search')} />
+          </View>
+          <ChipGroup options={levelOptions} value={level} onChange={setLevel} />
+        </>
+      )}
+      <PagedList
+        key={`${level}:${order}`}
+        query={{ ...query, data: words }}
+        getKey={({ id }) => id}
+        renderItem={(word) => <WordRow entry={word} onOpen={openWord} />}
+        header={
+          !!words?.length && (
+            <Text variant="caption" color="tertiary" className="px-4 pt-2">
+              {t('words.wordCount', { total: formatNumber(words.length) })}
+              {` · ${t(`words.orders.${order}`)}`}
+            </Text>
+          )
+        }
+        empty={empty}
+        hasFloatingButton={dueCount > 0}
+      />
+      {dueCount > 0 && (
+        <FloatingButton
+          icon={Layers}
+          label={t('words.review.startWithCount', { total: formatNumber(dueCount) })}
+          onPress={() => navigation.navigate('Review')}
+        />
+      )}
+    </Screen>
+  );
 }

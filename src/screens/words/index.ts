@@ -1,5 +1,9 @@
 import { MyWordsScreen } from './MyWordsScreen';
+import { ReviewScreen } from './review/ReviewScreen';
+import { WordListScreen } from './WordListScreen';
 
 export const wordsScreens = {
   MyWords: MyWordsScreen,
+  WordList: WordListScreen,
+  Review: ReviewScreen,
 };

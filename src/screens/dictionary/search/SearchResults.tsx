@@ -1,0 +1,69 @@
+import { memo, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { EntrySummary, SearchRequest } from '../../../api/dictionary';
+import { StaleContentNotice } from '../../../components/states/ErrorState';
+import { RowsSkeleton } from '../../../components/states/Skeleton';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useOpenWord } from '../useOpenWord';
+import { NoMatch } from './NoMatch';
+import { RecentLookupList } from './RecentLookupList';
+import { ResultList } from './ResultList';
+import type { RecentLookups } from './useRecentLookups';
+import { useSearch } from './useSearch';
+
+/** After this wait for a response, the previous query's rows fade. */
+const SLOW_RESPONSE_MS = 700;
+
+interface SearchResultsProps extends SearchRequest {
+  isSubmitted: boolean;
+  recent: RecentLookups;
+  onSearch: (request: SearchRequest) => void;
+}
+
+export const SearchResults = memo(function SearchResults(props: SearchResultsProps) {
+  const { query, direction, isSubmitted, recent, onSearch } = props;
+  const { t } = useTranslation();
+  const openWord = useOpenWord();
+  const { lookup, results, error, refetch } = useSearch({ query, direction }, recent, isSubmitted);
+  const isOutdated = lookup !== undefined && lookup.query !== query;
+  const isFaded = useDebouncedValue(isOutdated, SLOW_RESPONSE_MS) && isOutdated;
+
+  const { recordLookup } = recent;
+  const recordSelection = useCallback(
+    ({ id }: EntrySummary) => lookup && recordLookup({ ...lookup, selectedId: id }),
+    [lookup, recordLookup],
+  );
+  const openResult = useCallback(
+    (entry: EntrySummary) => {
+      openWord(entry);
+      recordSelection(entry);
+    },
+    [openWord, recordSelection],
+  );
+
+  if (!results) return <RowsSkeleton />;
+  const isUnanswered = !lookup && results.length === 0;
+  return (
+    <View className="flex-1" style={{ opacity: isFaded ? 0.5 : 1 }}>
+      {error && (
+        <StaleContentNotice
+          error={error}
+          onRetry={refetch}
+          message={t(isUnanswered ? 'dictionary.noOfflineMatch' : 'dictionary.offlineHint')}
+        />
+      )}
+      {isUnanswered ? (
+        <RecentLookupList recent={recent} onSearch={onSearch} />
+      ) : (
+        <ResultList
+          results={results}
+          query={lookup?.query ?? query}
+          empty={<NoMatch />}
+          onOpen={openResult}
+          onSave={recordSelection}
+        />
+      )}
+    </View>
+  );
+});

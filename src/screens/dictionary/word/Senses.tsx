@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Entry } from '../../../api/dictionary';
+import type { Schemas } from '../../../api/types';
+import { Text } from '../../../components/Text';
+import { SpeakButton } from '../SpeakButton';
+
+type Sense = Schemas['DictionarySense'];
+
+export function Example({ example }: { example: Schemas['DictionaryExample'] }) {
+  const { before, word, after, vietnamese } = example;
+  return (
+    <View className="my-1 flex-row items-center border-l-2 border-border pl-3">
+      <View className="flex-1 gap-0.5">
+        <Text selectable>
+          {before}
+          <Text weight="bold">{word}</Text>
+          {after}
+        </Text>
+        <Text selectable variant="label" weight="regular" color="secondary">
+          {vietnamese}
+        </Text>
+      </View>
+      <SpeakButton isCompact text={before + word + after} />
+    </View>
+  );
+}
+
+/** A sense names its parts of speech only where they differ from those of the sense before. */
+export function Senses({ entry }: { entry: Entry }) {
+  const { t } = useTranslation();
+
+  function listNotes(sense: Sense, { partsOfSpeech }: Sense = sense): string[] {
+    const newParts = sense.partsOfSpeech.join() === partsOfSpeech.join() ? [] : sense.partsOfSpeech;
+    return [
+      ...(sense.untranslated && !entry.untranslated ? [t('dictionary.untranslated')] : []),
+      ...newParts.map((name) => t(`grammar.partsOfSpeech.${name}`)),
+      ...sense.usageTags.map((name) => t(`grammar.usageTags.${name}`)),
+    ];
+  }
+
+  return (
+    <View className="gap-1.5 px-4 pt-3.5">
+      {entry.senses.map((sense, index) => {
+        const notes = listNotes(sense, entry.senses[index - 1]);
+        return (
+          <View key={sense.number} className="flex-row">
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="tertiary"
+              className="min-w-[22px] pt-1"
+            >
+              {index + 1}
+            </Text>
+            <View className="flex-1">
+              <Text selectable variant="prose" color={sense.untranslated ? 'secondary' : 'primary'}>
+                {sense.meanings.join('; ')}
+              </Text>
+              {notes.length > 0 && (
+                <Text variant="caption" color="tertiary">
+                  {notes.join(' · ')}
+                </Text>
+              )}
+              {sense.examples.map((example) => (
+                <Example key={example.vietnamese} example={example} />
+              ))}
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { BottomBar } from '../../../components/BottomBar';
+import { Button } from '../../../components/Button';
+import { Divider } from '../../../components/Divider';
+import { IconTile } from '../../../components/IconTile';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { Text } from '../../../components/Text';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useOpenWord } from '../../dictionary/useOpenWord';
+import { WordRow } from '../../dictionary/WordRow';
+import { useDueCount } from '../useDueCount';
+import { RATING_TONES } from './ratingTones';
+import { useFormatInterval } from './useFormatInterval';
+import { RATINGS, type ReviewResult } from './useReviewSession';
+
+interface ReviewSummaryProps {
+  results: ReviewResult[];
+  onContinue: () => void;
+}
+
+export function ReviewSummary({ results, onContinue }: ReviewSummaryProps) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { describeNextReview } = useFormatInterval();
+  const navigation = useNavigation();
+  const openWord = useOpenWord();
+  const { dueCount = 0, nextDueAt = null } = useDueCount() ?? {};
+  const difficultResults = results.filter(({ rating }) => rating === 'again' || rating === 'hard');
+
+  return (
+    <>
+      <ScrollView>
+        <View className="items-center gap-1 px-4 py-6">
+          <IconTile icon={CircleCheck} tone="brand" size={64} />
+          <Text role="heading" variant="screenTitle" className="mt-3 text-center">
+            {t('words.review.finished', { total: results.length })}
+          </Text>
+          {dueCount === 0 && <Text color="tertiary">{describeNextReview(nextDueAt)}</Text>}
+        </View>
+        <View className="flex-row gap-2 px-4">
+          {RATINGS.map((rating) => (
+            <View
+              key={rating}
+              accessible
+              className="flex-1 items-center rounded-control bg-muted py-2.5"
+            >
+              <Text variant="screenTitle" color={RATING_TONES[rating].content}>
+                {results.filter((result) => result.rating === rating).length}
+              </Text>
+              <Text variant="caption" color="secondary">
+                {t(`words.review.ratings.${rating}`)}
+              </Text>
+            </View>
+          ))}
+        </View>
+        {difficultResults.length > 0 && (
+          <SectionTitle isSubtle title={t('words.review.difficultWords')} />
+        )}
+        {difficultResults.map(({ card }) => (
+          <Fragment key={card.id}>
+            <WordRow entry={card} onOpen={openWord} />
+            <Divider />
+          </Fragment>
+        ))}
+      </ScrollView>
+      <BottomBar>
+        {dueCount > 0 && (
+          <Button
+            label={t('words.review.continue', { total: formatNumber(dueCount) })}
+            onPress={onContinue}
+          />
+        )}
+        <Button
+          variant={dueCount > 0 ? 'secondary' : 'primary'}
+          label={t('words.review.done')}
+          onPress={navigation.goBack}
+        />
+      </BottomBar>
+    </>
+  );
+}
