@@ -70,7 +70,7 @@ it("publishes a member's correction once a moderator accepts it", async () => {
 
   const app = await renderApp({ ...server, session: await createModerator(server) });
   await openTab(app, 'Me');
-  await pressButton(app, app.t('me.screens.Moderation'));
+  await pressButton(app, app.t('me.rows.Moderation'));
   await pressText(app, app.t('moderation.screens.Corrections'));
   await pressButton(app, app.t('dictionary.corrections.decisions.accept'));
   await screen.findByText(app.t('dictionary.corrections.empty'));

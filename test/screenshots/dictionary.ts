@@ -36,7 +36,7 @@ async function openWord(context: ScenarioContext, word: string) {
 
 async function openCorrections(context: ScenarioContext) {
   await clickTab(context, 'Me');
-  await clickButton(context, context.t('me.screens.Moderation'));
+  await clickButton(context, context.t('me.rows.Moderation'));
   await clickButton(context, context.t('moderation.screens.Corrections'));
 }
 
