@@ -19,7 +19,7 @@ import { readGzipText } from './sources/readGzipText.js';
 import { BUNDLED_SOURCE_PATHS, type SourcePaths } from './sources/sourcePaths.js';
 
 /** Increase it when the code changes what is stored, so that the next import is not skipped. */
-const FORMAT_VERSION = 3;
+const FORMAT_VERSION = 4;
 
 export interface ImportOptions {
   /** Replaces bundled files, such as `edict` with a newer release. */

@@ -48,7 +48,7 @@ const PENALTY = {
 };
 
 /** For "an toàn", learners expect 安全, which also reads so, before 大丈夫. */
-const COGNATE_BONUS = 25;
+const COGNATE_BONUS = 10;
 const MAX_PENALIZED_POSITION = 4;
 const MAX_MIXED_SEGMENTS = 4;
 const MAX_MEANING_PART_SYLLABLES = 6;
