@@ -25,7 +25,10 @@ const placesApi = baseApi.injectEndpoints({
         params: { cursor },
       }),
     }),
-    putReview: build.mutation<Schemas['Review'], { placeId: string; data: RequestBody<'putReview'> }>({
+    putReview: build.mutation<
+      Schemas['Review'],
+      { placeId: string; data: RequestBody<'putReview'> }
+    >({
       query: ({ placeId, data }) => ({ method: 'PUT', url: `/places/${placeId}/review`, data }),
       invalidatesTags: ['Content'],
     }),
@@ -36,7 +39,7 @@ const placesApi = baseApi.injectEndpoints({
 export const {
   useListPlacesInfiniteQuery,
   useGetPlaceQuery,
-  useLazyGetPlaceQuery,
+
   useSavePlaceMutation,
   useListReviewsInfiniteQuery,
   usePutReviewMutation,

@@ -64,7 +64,8 @@ export const places = defineTranslations({
     errorCodes: {
       stars_required: 'Hãy chọn từ 1 đến 5 sao.',
       invalid_coordinates: 'Không đọc được tọa độ. Hãy nhập theo mẫu 21.0285, 105.8542.',
-      link_without_coordinates: 'Liên kết này không chứa tọa độ. Hãy nhấn giữ địa điểm trên bản đồ rồi sao chép tọa độ.',
+      link_without_coordinates:
+        'Liên kết này không chứa tọa độ. Hãy nhấn giữ địa điểm trên bản đồ rồi sao chép tọa độ.',
       outside_country: 'Tọa độ nằm ngoài quốc gia đã chọn. Vĩ độ viết trước, kinh độ viết sau.',
     },
   },
@@ -131,7 +132,8 @@ export const places = defineTranslations({
     errorCodes: {
       stars_required: '星1〜5つで評価してください。',
       invalid_coordinates: '座標を読み取れません。「35.6812, 139.7671」の形式で入力してください。',
-      link_without_coordinates: 'このリンクには座標がありません。地図でその場所を長押しして、座標をコピーしてください。',
+      link_without_coordinates:
+        'このリンクには座標がありません。地図でその場所を長押しして、座標をコピーしてください。',
       outside_country: '選択した国の外の座標です。緯度、経度の順に入力してください。',
     },
   },

@@ -75,7 +75,7 @@ export const reviewInputSchema = z
     stars: z.int().min(1).max(5),
     text: createTextSchema({ min: 0, max: 1000 }).default(''),
   })
-  .meta({ id: 'ReviewInput' });
+  .meta({ id: 'PlaceReviewInput' });
 
 export const placeSchema = z
   .object({
