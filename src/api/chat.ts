@@ -1,5 +1,6 @@
 import type { AppDispatch } from '../store/createStore';
 import { baseApi } from './baseApi';
+import { defineContentList } from './contentEndpoints';
 import { cursorPagination, type Cursor, type Page } from './pagination';
 import type { RequestBody, Schemas } from './types';
 
@@ -14,8 +15,7 @@ export const chatApi = baseApi
   .injectEndpoints({
     endpoints: (build) => ({
       listConversations: build.infiniteQuery<Page<Conversation>, void, Cursor>({
-        infiniteQueryOptions: cursorPagination,
-        query: ({ pageParam: cursor }) => ({ url: '/conversations', params: { cursor } }),
+        ...defineContentList('/conversations'),
         providesTags: ['Content', 'Conversations'],
       }),
       countUnreadMessages: build.query<Schemas['UnreadCount'], void>({

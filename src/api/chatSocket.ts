@@ -2,6 +2,7 @@ import { io, type Socket } from 'socket.io-client';
 import type { AppDispatch } from '../store/createStore';
 import { expireSession } from '../store/session';
 import { chatApi, receiveMessage, type Conversation, type Message } from './chat';
+import { notificationsApi } from './notifications';
 import { NO_CONNECTION_ERROR, toRequestError, type RequestError } from './requestError';
 import type { Schemas } from './types';
 
@@ -34,8 +35,14 @@ export function createChatSocket(serverUrl: string, token: string, dispatch: App
   });
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
+  function refetchInboxes() {
+    dispatch(chatApi.util.invalidateTags(['Conversations']));
+    dispatch(notificationsApi.util.invalidateTags(['Notifications']));
+  }
+
   socket.on('connect', () => {
-    dispatch(chatApi.util.invalidateTags(['Conversations', 'Messages']));
+    dispatch(chatApi.util.invalidateTags(['Messages']));
+    refetchInboxes();
   });
   socket.on('disconnect', (reason) => {
     // The library would send these on reconnection, after the app has shown them as failed.
@@ -50,9 +57,7 @@ export function createChatSocket(serverUrl: string, token: string, dispatch: App
     else retryTimer = setTimeout(() => socket.connect(), HANDSHAKE_RETRY_DELAY_MS);
   });
   socket.on('message:new', (message) => void receiveMessage(dispatch, message));
-  socket.on('conversation:update', () => {
-    dispatch(chatApi.util.invalidateTags(['Conversations']));
-  });
+  socket.on('conversation:update', refetchInboxes);
 
   function disconnect() {
     clearTimeout(retryTimer);

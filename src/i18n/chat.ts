@@ -61,7 +61,7 @@ export const chat = defineTranslations({
     viewProfile: 'プロフィールを見る',
     reportMember: 'メンバーを通報',
     notConnected: '接続されていません',
-    notConnectedHint: '再接続しています。入力内容は残ります。',
+    notConnectedHint: '再接続中です。入力内容は残ります。',
     removeQuote: '出品の引用を外す',
     listingUnavailable: 'この出品は表示できません',
     viewListing: '出品を見る',

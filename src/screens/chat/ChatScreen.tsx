@@ -78,6 +78,7 @@ function ChatBody({ conversation, history, listing }: ChatBodyProps) {
         <Composer
           conversationId={conversation.id}
           listingToQuote={listing}
+          isReady={!isDisconnected && history.data !== undefined}
           onSend={outbox.addMessage}
         />
       ) : (

@@ -11,7 +11,6 @@ import { usePickImages } from '../../components/images/usePickImages';
 import { MessageBar } from '../../components/MessageBar';
 import { useForm } from '../../hooks/useForm';
 import { toImageUrls, type FormImage } from '../../lib/formImages';
-import { useConnectedSocket } from './ChatProvider';
 import { ListingCard, type ListingQuote } from './ListingCard';
 import type { OutgoingMessage } from './useOutbox';
 
@@ -19,12 +18,13 @@ interface ComposerProps {
   conversationId: string;
   /** Replaces the draft's quote whenever it changes. */
   listingToQuote: ListingQuote | undefined;
+  /** While false, the user can type but not send. */
+  isReady: boolean;
   onSend: (message: OutgoingMessage) => void;
 }
 
-export function Composer({ conversationId, listingToQuote, onSend }: ComposerProps) {
+export function Composer({ conversationId, listingToQuote, isReady, onSend }: ComposerProps) {
   const { t } = useTranslation();
-  const socket = useConnectedSocket();
   const pickImages = usePickImages();
   const form = useForm({
     draftKey: `chat:${conversationId}`,
@@ -93,7 +93,7 @@ export function Composer({ conversationId, listingToQuote, onSend }: ComposerPro
         onChange={textField.onChange}
         placeholder={t('chat.placeholder')}
         sendLabel={t('chat.send')}
-        canSend={socket !== null && (text.trim() !== '' || image !== undefined)}
+        canSend={isReady && (text.trim() !== '' || image !== undefined)}
         onSend={form.submit}
         error={textField.error ?? imageField.error}
         accessory={

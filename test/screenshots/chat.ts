@@ -1,0 +1,113 @@
+import { clickButton, fillInput, waitForText } from '../support/preview/pageActions';
+import type { Scenario, ScenarioContext } from '../support/preview/Scenario';
+import { callApi } from '../support/server/callApi';
+
+const LIST_PATH = /^\/conversations$/;
+const CONVERSATION_PATH = /^\/conversations\/[0-9a-f-]{36}$/;
+const HISTORY_PATH = /\/messages$/;
+const EMPTY_PAGE = { items: [], nextCursor: null };
+
+function openList(context: ScenarioContext) {
+  return clickButton(context, context.t('chat.title'));
+}
+
+async function openChat(context: ScenarioContext, name = 'Trần Văn Minh') {
+  await openList(context);
+  await clickButton(context, name);
+}
+
+/** Serves the newest sample conversation with `changes`, which the samples keep unchanged. */
+async function openChangedChat(context: ScenarioContext, changes: (sample) => object) {
+  const { items } = await callApi(
+    context.server,
+    'GET /conversations',
+    context.server.sessions.member,
+  );
+  await context.network.stubResponse(CONVERSATION_PATH, { ...items[0], ...changes(items[0]) });
+  await openChat(context);
+}
+
+/** Lets the socket connect, but keeps `message:send` from the server. */
+function dropSentMessages({ page }: ScenarioContext) {
+  return page.routeWebSocket(/socket\.io/, (socket) => {
+    const server = socket.connectToServer();
+    socket.onMessage((frame) => {
+      if (!frame.includes('message:send')) server.send(frame);
+    });
+  });
+}
+
+async function sendText(context: ScenarioContext) {
+  await openChat(context);
+  await fillInput(context, context.t('chat.placeholder'), 'Vâng ạ, em sẽ tới đúng giờ.');
+  await context.page.getByRole('button', { name: context.t('chat.send'), exact: true }).click();
+}
+
+const memberScenarios: Scenario[] = [
+  { name: 'list', run: openList },
+  {
+    name: 'list-loading',
+    prepare: ({ network }) => network.stallRequests(LIST_PATH),
+    run: openList,
+  },
+  {
+    name: 'list-empty',
+    prepare: ({ network }) => network.stubResponse(LIST_PATH, EMPTY_PAGE),
+    run: openList,
+  },
+  { name: 'list-error', prepare: ({ network }) => network.failRequests(LIST_PATH), run: openList },
+  { name: 'content', run: openChat },
+  { name: 'short-history', run: (context) => openChat(context, 'Lê Ngọc Mai') },
+  { name: 'loading', prepare: ({ network }) => network.stallRequests(HISTORY_PATH), run: openChat },
+  {
+    name: 'empty',
+    prepare: ({ network }) => network.stubResponse(HISTORY_PATH, EMPTY_PAGE),
+    run: openChat,
+  },
+  { name: 'error', prepare: ({ network }) => network.failRequests(HISTORY_PATH), run: openChat },
+  { name: 'sending', prepare: dropSentMessages, run: sendText },
+  {
+    name: 'failed-offline',
+    prepare: dropSentMessages,
+    async run(context) {
+      await sendText(context);
+      await context.network.goOffline();
+      await waitForText(context, context.t('chat.notConnected'));
+    },
+  },
+  {
+    name: 'image-and-long-text',
+    async run(context) {
+      await openChat(context, '佐藤ゆき');
+      await clickButton(context, context.t('images.add'));
+      await context.pickImages(() => clickButton(context, context.t('images.library')));
+      await fillInput(context, context.t('chat.placeholder'), 'Nguyễn '.repeat(300));
+      await context.page.getByRole('button', { name: context.t('chat.send'), exact: true }).click();
+    },
+  },
+  {
+    name: 'menu',
+    async run(context) {
+      await openChat(context);
+      await clickButton(context, context.t('common.more'));
+    },
+  },
+  {
+    name: 'blocked',
+    prepare: ({ network }) => network.stubResponse(HISTORY_PATH, EMPTY_PAGE),
+    run: (context) => openChangedChat(context, () => ({ isBlocked: true, canSend: false })),
+  },
+  {
+    name: 'deleted-account',
+    run: (context) =>
+      openChangedChat(context, ({ otherMember }) => ({
+        otherMember: { ...otherMember, avatarUrl: null, isDeleted: true },
+        canSend: false,
+      })),
+  },
+];
+
+export const scenarios: Scenario[] = memberScenarios.map((scenario) => ({
+  ...scenario,
+  account: 'member',
+}));
