@@ -13,8 +13,8 @@ type SendMode = 'acknowledge' | 'ignore' | 'storeSilently' | RequestError;
 
 /** One conversation in memory, over REST and Socket.IO, with the faults that a test selects. */
 export async function startFakeChatServer() {
-  const user = { id: randomUUID(), displayName: 'Lan', role: 'member', banned: false };
-  const session = { token: randomUUID(), user } as Session;
+  const user = { id: randomUUID(), displayName: 'Lan', email: 'lan@example.com' };
+  const session: Session = { token: randomUUID(), user };
   const otherMember = {
     id: randomUUID(),
     displayName: 'Minh',
