@@ -1,4 +1,4 @@
-import type { Match } from '../schemas.js';
+import type { EntrySummary, Match, SearchItem } from '../schemas.js';
 import type { KeyKind } from './searchKeys.js';
 
 export const MAX_RESULT_COUNT = 50;
@@ -24,3 +24,9 @@ export interface Lookup {
 
 /** The last possible key that starts with `prefix`. */
 export const getPrefixEnd = (prefix: string) => `${prefix}\u{10ffff}`;
+
+export function toSearchItem(summary: EntrySummary, lookup: Lookup): SearchItem {
+  const { match, dictionaryFormSuffix = '' } = lookup;
+  const dictionaryForm = summary.word + dictionaryFormSuffix;
+  return { ...summary, match: match.inflections ? { ...match, dictionaryForm } : match };
+}

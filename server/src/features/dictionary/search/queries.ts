@@ -1,58 +1,55 @@
 import type { Queryable } from '../../../database/pool.js';
-import type { EntrySummary, SearchItem } from '../schemas.js';
+import type { EntrySummary } from '../schemas.js';
 import { MAX_RESULT_COUNT, type Lookup } from './lookup.js';
+import type { KeyKind, SearchKey } from './searchKeys.js';
 
 export interface Hit {
-  /** The position of the lookup that found the entry. */
-  lookupIndex: number;
-  score: number;
+  /** The lookup that found the entry. */
+  lookup: Lookup;
   summary: EntrySummary;
 }
 
-/** The best keys of each lookup in $1, as many as the SQL expression `limit` gives. */
-const buildHitsSql = (limit: string) => `
-  SELECT lookup.index, hit.entry_id, lookup.score + hit.score AS score
-  FROM json_to_recordset($1) AS lookup (
-    index integer, kind dictionary_key_kind, key text, last_key text,
-    spelling text, bonus integer, mask integer, score integer, max_count integer
-  )
-  CROSS JOIN LATERAL (
-    SELECT entry_id,
-      score + CASE WHEN starts_with(spelling, lookup.spelling) THEN lookup.bonus ELSE 0 END AS score
-    FROM dictionary_keys
-    WHERE kind = lookup.kind AND key BETWEEN lookup.key AND coalesce(lookup.last_key, lookup.key)
-      AND (lookup.mask IS NULL OR word_classes & lookup.mask <> 0)
-    ORDER BY score DESC, entry_id
-    LIMIT ${limit}
-  ) hit`;
+export interface KeyRow extends Omit<SearchKey, 'kind'> {
+  summary: EntrySummary;
+}
 
-const HIT_COLUMNS = `index AS "lookupIndex", score,
-  (SELECT summary FROM dictionary_entries WHERE id = entry_id) AS summary`;
+const SUMMARY_SQL = '(SELECT summary FROM dictionary_entries WHERE id = entry_id) AS summary';
 
-/** Two hits a lookup, since the best one may be an unlikely word in a sentence. */
-const ALL_HITS_STATEMENT = {
-  name: 'find_dictionary_hits',
-  text: `SELECT ${HIT_COLUMNS} FROM (${buildHitsSql('2')}) hits`,
-};
+const BEST_HITS_SQL = `
+  SELECT index, ${SUMMARY_SQL}
+  FROM (
+    SELECT DISTINCT ON (entry_id) lookup.index, entry_id, lookup.score + hit.score AS score
+    FROM json_to_recordset($1) AS lookup (
+      index integer, kind dictionary_key_kind, key text, last_key text,
+      spelling text, bonus integer, mask integer, score integer, max_count integer
+    )
+    CROSS JOIN LATERAL (
+      SELECT entry_id,
+        score + CASE WHEN starts_with(spelling, lookup.spelling) THEN lookup.bonus ELSE 0 END AS score
+      FROM dictionary_keys
+      WHERE kind = lookup.kind AND key BETWEEN lookup.key AND coalesce(lookup.last_key, lookup.key)
+        AND (lookup.mask IS NULL OR word_classes & lookup.mask <> 0)
+      ORDER BY score DESC, entry_id
+      LIMIT coalesce(lookup.max_count, ${MAX_RESULT_COUNT})
+    ) hit
+    ORDER BY entry_id, score DESC, index
+  ) best_hits
+  ORDER BY score DESC, entry_id
+  LIMIT ${MAX_RESULT_COUNT}`;
 
-const BEST_HITS_STATEMENT = {
-  name: 'find_best_dictionary_hits',
-  text: `SELECT ${HIT_COLUMNS}
-    FROM (
-      SELECT DISTINCT ON (entry_id) *
-      FROM (${buildHitsSql(`coalesce(lookup.max_count, ${MAX_RESULT_COUNT})`)}) hits
-      ORDER BY entry_id, score DESC, index
-    ) best_hits
-    ORDER BY score DESC, entry_id
-    LIMIT ${MAX_RESULT_COUNT}`,
-};
+/** Two rows of each kind of word, since the best one may be unlikely in a sentence. */
+const KEY_ROWS_SQL = `
+  SELECT key, spelling, word_classes AS "wordClassMask", score, ${SUMMARY_SQL}
+  FROM (
+    SELECT *, row_number() OVER (
+      PARTITION BY key, spelling, word_classes ORDER BY score DESC, entry_id
+    ) AS position
+    FROM dictionary_keys WHERE kind = $1 AND key = ANY($2)
+  ) ranked_keys
+  WHERE position <= 2`;
 
-/** The statements are named, so that each connection plans them once. */
-async function queryHits(
-  database: Queryable,
-  statement: { name: string; text: string },
-  lookups: Lookup[],
-): Promise<Hit[]> {
+/** The best entries over all lookups, each once, the best first. */
+export async function findBestHits(database: Queryable, lookups: Lookup[]): Promise<Hit[]> {
   const records = lookups.map((lookup, index) => ({
     index,
     kind: lookup.kind,
@@ -64,21 +61,22 @@ async function queryHits(
     score: lookup.score,
     max_count: lookup.limit,
   }));
-  return (await database.query<Hit>({ ...statement, values: [JSON.stringify(records)] })).rows;
+  // A named statement is planned once per connection.
+  const statement = { name: 'find_best_dictionary_hits', text: BEST_HITS_SQL };
+  const { rows } = await database.query<{ index: number; summary: EntrySummary }>(statement, [
+    JSON.stringify(records),
+  ]);
+  return rows.flatMap(({ index, summary }) => {
+    const lookup = lookups[index];
+    return lookup ? { lookup, summary } : [];
+  });
 }
 
-/** The best hits of each lookup, in no order. */
-export const findAllHits = (database: Queryable, lookups: Lookup[]) =>
-  queryHits(database, ALL_HITS_STATEMENT, lookups);
-
-/** The best entries over all lookups, each once, the best first. */
-export const findBestHits = (database: Queryable, lookups: Lookup[]) =>
-  queryHits(database, BEST_HITS_STATEMENT, lookups);
-
-export function toSearchItem({ lookupIndex, summary }: Hit, lookups: Lookup[]): SearchItem {
-  const lookup = lookups[lookupIndex];
-  if (!lookup) throw new RangeError(`lookupIndex ${lookupIndex} is out of range`);
-  const { match, dictionaryFormSuffix = '' } = lookup;
-  const dictionaryForm = summary.word + dictionaryFormSuffix;
-  return { ...summary, match: match.inflections ? { ...match, dictionaryForm } : match };
+/** Reads many whole keys in one index scan, at half the cost of a lookup for each. */
+export async function findKeyRows(database: Queryable, kind: KeyKind, keys: string[]) {
+  const statement = { name: 'find_dictionary_key_rows', text: KEY_ROWS_SQL };
+  const { rows } = await database.query<KeyRow>(statement, [kind, [...new Set(keys)]]);
+  const rowsByKey = new Map<string, KeyRow[]>();
+  for (const row of rows) rowsByKey.set(row.key, [...(rowsByKey.get(row.key) ?? []), row]);
+  return rowsByKey;
 }

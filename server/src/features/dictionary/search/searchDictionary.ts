@@ -3,8 +3,8 @@ import { hasJapaneseScript } from '../language/japaneseText.js';
 import { parseRomaji } from '../language/romaji.js';
 import type { Direction, SearchItem } from '../schemas.js';
 import { createJapaneseLookups, createRomajiLookups } from './japaneseLookups.js';
-import { MAX_RESULT_COUNT, type Lookup } from './lookup.js';
-import { findBestHits, toSearchItem } from './queries.js';
+import { MAX_RESULT_COUNT, toSearchItem, type Lookup } from './lookup.js';
+import { findBestHits } from './queries.js';
 import { splitJapaneseSentence, splitVietnamesePhrase } from './splitSentence.js';
 import { createVietnameseLookups } from './vietnameseLookups.js';
 
@@ -55,13 +55,11 @@ export async function searchDictionary(
   query: string,
   direction: Direction,
 ): Promise<SearchItem[]> {
-  const lookups = createLookups(query, direction);
-  const hits = await findBestHits(database, lookups);
-  const items = hits.map((hit) => toSearchItem(hit, lookups));
-  const hasWholeMatch = hits.some(({ lookupIndex }) => {
-    const lookup = lookups[lookupIndex];
-    return !lookup?.lastKey && lookup?.kind !== 'kanaPrefix' && lookup?.kind !== 'kanji';
-  });
+  const hits = await findBestHits(database, createLookups(query, direction));
+  const items = hits.map(({ summary, lookup }) => toSearchItem(summary, lookup));
+  const hasWholeMatch = hits.some(
+    ({ lookup }) => !lookup.lastKey && lookup.kind !== 'kanaPrefix' && lookup.kind !== 'kanji',
+  );
   const translatedItems = items.filter((item) => !item.untranslated);
   if (hasWholeMatch || translatedItems.length >= MIN_PARTIAL_RESULT_COUNT) return items;
 

@@ -3,8 +3,9 @@ import { toJapaneseKey } from '../language/japaneseText.js';
 import { modernizeKanji } from '../language/oldKanji.js';
 import type { EntrySummary, Match, SearchItem } from '../schemas.js';
 import { createWordLookups } from './japaneseLookups.js';
-import type { Lookup } from './lookup.js';
-import { findAllHits, toSearchItem, type Hit } from './queries.js';
+import { toSearchItem, type Lookup } from './lookup.js';
+import { findKeyRows, type Hit, type KeyRow } from './queries.js';
+import type { KeyKind } from './searchKeys.js';
 import { createMeaningLookup } from './vietnameseLookups.js';
 
 /** The units (characters or syllables) from `start` up to, not including, `end`. */
@@ -15,9 +16,8 @@ interface Span {
   lookups: Lookup[];
 }
 
-interface Candidate {
+interface Candidate extends Hit {
   span: Span;
-  hit: Hit;
   cost: number;
 }
 
@@ -35,8 +35,9 @@ const MAX_WORD_LENGTH = 10;
 const MAX_INFLECTED_LENGTH = 18;
 const MAX_SYLLABLE_COUNT = 5;
 
-/** No word spans punctuation or a particle, except after its first character (間に合う). */
-const WORD_BOUNDARY_PATTERN = /[\s\p{P}]|^を.|..を|(?:^|..)[はがにでともへ][\p{sc=Han}ァ-ヶ]/u;
+/** No word spans punctuation or a particle, except in a set phrase such as 間に合う. */
+const WORD_BOUNDARY_PATTERN =
+  /[\s\p{P}]|^を.|..を|(?:[はでともへ]|(?:^|..)[がに])[\p{sc=Han}ァ-ヶ]/u;
 
 /** Whether a word can start at `index`: not before a small kana, nor inside 2027 or JLPT. */
 function canSplitAt(characters: string[], index: number): boolean {
@@ -44,27 +45,37 @@ function canSplitAt(characters: string[], index: number): boolean {
   return !/[ぁぃぅぇぉゃゅょァィゥェォャュョッー々]$|^[a-z\d]{2}$/i.test(pair);
 }
 
-function isUnlikelyWord(text: string, word: EntrySummary, match: Match | undefined): boolean {
-  if (/[ぁ-ゖ]/.test(text) && /^[ァ-ヶー]+$/.test(word.word) && !match?.inflections) return true;
+function isUnlikelyWord(text: string, word: EntrySummary, match: Match): boolean {
+  if (/[ぁ-ゖ]/.test(text) && /^[ァ-ヶー]+$/.test(word.word) && !match.inflections) return true;
   if (!/^[ぁ-ゖ]+$/.test(text)) return /\p{sc=Han}は$/u.test(text);
-  if (match?.inflections?.at(-1) === 'stem') return true;
+  if (match.inflections?.at(-1) === 'stem') return true;
   return word.word !== word.reading && (text.length <= 2 || word.untranslated);
+}
+
+function listCandidates(span: Span, rowsByKey: Map<string, KeyRow[]>): Candidate[] {
+  const candidates: Candidate[] = [];
+  for (const lookup of span.lookups) {
+    for (const { spelling, wordClassMask, score, summary } of rowsByKey.get(lookup.key) ?? []) {
+      if (lookup.wordClassMask && (lookup.wordClassMask & wordClassMask) === 0) continue;
+      const bonus = spelling === lookup.spelling ? (lookup.spellingBonus ?? 0) : 0;
+      const baseCost =
+        WORD_COST + (isUnlikelyWord(span.text, summary, lookup.match) ? UNLIKELY_WORD_COST : 0);
+      candidates.push({ span, lookup, summary, cost: baseCost - lookup.score - score - bonus });
+    }
+  }
+  return candidates;
 }
 
 /** Finds the cheapest sequence of dictionary words that covers `unitCount` units. */
 async function findCheapestSplit(
   database: Queryable,
+  kind: KeyKind,
   unitCount: number,
   spans: Span[],
 ): Promise<SearchItem[]> {
-  const lookups = spans.flatMap((span) => span.lookups);
-  const lookupSpans = spans.flatMap((span) => span.lookups.map(() => span));
-  const candidates = (await findAllHits(database, lookups)).flatMap((hit): Candidate[] => {
-    const span = lookupSpans[hit.lookupIndex];
-    if (!span) return [];
-    const isUnlikely = isUnlikelyWord(span.text, hit.summary, lookups[hit.lookupIndex]?.match);
-    return [{ span, hit, cost: WORD_COST - hit.score + (isUnlikely ? UNLIKELY_WORD_COST : 0) }];
-  });
+  const keys = spans.flatMap((span) => span.lookups.map((lookup) => lookup.key));
+  const rowsByKey = await findKeyRows(database, kind, keys);
+  const candidates = spans.flatMap((span) => listCandidates(span, rowsByKey));
 
   let best: Path = { cost: 0, words: [] };
   const paths = [best];
@@ -77,8 +88,8 @@ async function findCheapestSplit(
     }
     paths.push(best);
   }
-  return best.words.map(({ span, hit }) => {
-    const item = toSearchItem(hit, lookups);
+  return best.words.map(({ span, summary, lookup }) => {
+    const item = toSearchItem(summary, lookup);
     return { ...item, match: { ...item.match, type: 'sentencePart', text: span.text } };
   });
 }
@@ -101,7 +112,7 @@ export function splitJapaneseSentence(database: Queryable, sentence: string) {
       spans.push({ start, end, text, lookups });
     }
   }
-  return findCheapestSplit(database, characters.length, spans);
+  return findCheapestSplit(database, 'japanese', characters.length, spans);
 }
 
 /** Returns a Japanese word for each Vietnamese word of `phrase`, in order. */
@@ -116,5 +127,5 @@ export function splitVietnamesePhrase(database: Queryable, phrase: string) {
       spans.push({ start, end, text, lookups: [createMeaningLookup(text, 0)] });
     }
   }
-  return findCheapestSplit(database, syllables.length, spans);
+  return findCheapestSplit(database, 'meaning', syllables.length, spans);
 }
