@@ -125,7 +125,7 @@ export const dictionary = defineTranslations({
     tooLongHint: '現在{{length}}文字です。短くするか、一文ずつ調べてください。',
     recent: '最近調べた言葉',
     recentCleared: '検索履歴を削除しました',
-    offlineHint: '調べた言葉は引き続き見られます。',
+    offlineHint: '調べた言葉は見られます。',
     noOfflineMatch: 'この言葉を調べるには接続が必要です。',
     examplesTitle: 'こんな調べ方ができます',
     examples: {

@@ -24,7 +24,7 @@ export async function lookUpQuery(app: RenderedApp, query: string) {
 /** Returns the button that opens the first row of `word`. */
 export async function findDetailsButton({ t }: RenderedApp, word: string) {
   const [button] = await screen.findAllByLabelText(t('dictionary.openDetails', { word }));
-  return button!;
+  return button;
 }
 
 export async function openWordPage(app: RenderedApp, word: string) {
@@ -34,5 +34,5 @@ export async function openWordPage(app: RenderedApp, word: string) {
 /** Presses the first element with exactly this text, such as a row's word. */
 export async function pressText({ user }: RenderedApp, text: string) {
   const [element] = await screen.findAllByText(text);
-  await user.press(element!);
+  await user.press(element);
 }

@@ -60,10 +60,36 @@ it('restores a removed word to its position on Undo', async () => {
   expect(await screen.findByText('びょういん')).toBeVisible();
 });
 
+it('sorts by reading', async () => {
+  const { app } = await renderWithWords(['電車', '病院', '勉強']);
+  await openMyWords(app);
+  await pressButton(app, app.t('words.sort'));
+  await pressButton(app, app.t('words.orders.reading'));
+  await screen.findByText(`3 từ · ${app.t('words.orders.reading')}`);
+  const readings = await screen.findAllByText(/^(でんしゃ|びょういん|べんきょう)$/);
+  expect(readings.map(({ props }) => props.children)).toEqual([
+    'でんしゃ',
+    'びょういん',
+    'べんきょう',
+  ]);
+});
+
+it('shows no saved word to a guest after the session has expired', async () => {
+  const { app, session } = await renderWithWords(['病院']);
+  await openDictionary(app);
+  await typeQuery(app, '病院');
+  await screen.findByLabelText(app.t('words.remove', { word: '病院' }));
+  await runSql(server, 'DELETE FROM sessions WHERE user_id = $1', [session.user.id]);
+  await pressButton(app, app.t('words.remove', { word: '病院' }));
+  await screen.findByText(app.t('errorCodes.unauthenticated'));
+  await waitFor(() => expect(readSavedWords(app.services.storage)).toBeNull());
+  expect(await screen.findByLabelText(app.t('words.save', { word: '病院' }))).toBeVisible();
+});
+
 it('filters by JLPT level', async () => {
   const { app } = await renderWithWords(['病院', '膠着語']);
   await openMyWords(app);
-  await pressButton(app, 'N5');
+  await app.user.press(await screen.findByLabelText('N5'));
   expect(await screen.findByText('病院')).toBeVisible();
   expect(screen.queryByText('膠着語')).not.toBeOnTheScreen();
 });

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Divider } from '../../components/Divider';
+import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { QueryScrollView } from '../../components/states/QueryView';
-import { Icon } from '../../components/Icon';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -51,16 +51,22 @@ function KanjiFigure({ kanji: { character, strokes } }: { kanji: Kanji }) {
 
 function Readings({ label, readings }: { label: string; readings: string[] }) {
   if (readings.length === 0) return null;
-  // KANJIDIC puts a dot before okurigana; dictionaries print them in brackets.
-  const text = readings.map((reading) => reading.replace(/\.([^-]+)/, '($1)')).join('、');
   return (
     <View className="mx-4 flex-row gap-3 border-b border-border py-3">
       <Text variant="caption" weight="semibold" color="tertiary" className="min-w-16 pt-1">
         {label}
       </Text>
-      <Text selectable variant="prose" className="flex-1">
-        {text}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap gap-x-4">
+        {readings.map((reading) => {
+          const [stem, okurigana] = reading.split('.');
+          return (
+            <Text key={reading} selectable variant="prose">
+              {stem}
+              {okurigana && <Text variant="prose" color="tertiary">{`(${okurigana})`}</Text>}
+            </Text>
+          );
+        })}
+      </View>
     </View>
   );
 }

@@ -19,7 +19,7 @@ export interface WordRowHandlers {
   onSave?: (entry: EntrySummary) => void;
 }
 
-export function WordSummary({ entry }: { entry: EntrySummary }) {
+function WordSummary({ entry }: { entry: EntrySummary }) {
   const { t } = useTranslation();
   const { word, reading, jlpt, hanViet, meaningsVi, untranslated } = entry;
   return (
@@ -28,13 +28,16 @@ export function WordSummary({ entry }: { entry: EntrySummary }) {
         <Text variant="word" className="shrink">
           {word}
         </Text>
-        {reading !== word && (
-          <Text color="secondary" className="shrink">
-            {reading}
-          </Text>
-        )}
-        {jlpt !== null && <Tag tone="brand" label={jlpt} />}
-        {untranslated && <Tag tone="warning" label={t('dictionary.untranslated')} />}
+        {/* The tags wrap with the reading, so that none stands alone on a line. */}
+        <View className="max-w-full flex-row flex-wrap items-center gap-x-2">
+          {reading !== word && (
+            <Text color="secondary" className="shrink">
+              {reading}
+            </Text>
+          )}
+          {jlpt !== null && <Tag tone="brand" label={jlpt} />}
+          {untranslated && <Tag tone="warning" label={t('dictionary.untranslated')} />}
+        </View>
       </View>
       <HanVietText text={hanViet} variant="tag" color="tertiary" />
       <Text color={untranslated ? 'secondary' : 'primary'} numberOfLines={3}>

@@ -99,7 +99,8 @@ export function MyWordsScreen() {
         </>
       )}
       <PagedList
-        key={`${level}:${order}`}
+        // A new filter or order starts at the top of the list.
+        key={`${level}:${order}:${searchText === ''}`}
         query={{ ...query, data: words }}
         getKey={({ id }) => id}
         renderItem={(word) => <WordRow entry={word} onOpen={openWord} />}

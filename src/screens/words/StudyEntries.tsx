@@ -86,7 +86,7 @@ function Collections() {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="px-1"
+        contentContainerClassName="px-2.5"
       >
         {filledTopics.map(({ topic }) => (
           <Touchable

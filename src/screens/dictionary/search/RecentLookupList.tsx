@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { SearchRequest } from '../../../api/dictionary';
 import type { RecentLookup } from '../../../api/dictionaryStorage';
 import { ChipGroup } from '../../../components/ChipGroup';
@@ -49,11 +50,13 @@ export function RecentLookupList({ recent, onSearch, empty }: RecentLookupListPr
 
   const header = (
     <>
-      <SectionTitle
-        isSubtle
-        title={t('dictionary.recent')}
-        action={{ label: t('common.delete'), onPress: clearLookups }}
-      />
+      <View className="-mt-2">
+        <SectionTitle
+          isSubtle
+          title={t('dictionary.recent')}
+          action={{ label: t('common.delete'), onPress: clearLookups }}
+        />
+      </View>
       {queryOptions.length > 0 && (
         <ChipGroup options={queryOptions} value="" onChange={repeatLookup} />
       )}

@@ -2,7 +2,8 @@ import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { EntrySummary, SearchRequest } from '../../../api/dictionary';
-import { StaleContentNotice } from '../../../components/states/ErrorState';
+import { isConnectionError } from '../../../api/requestError';
+import { ErrorState, StaleContentNotice } from '../../../components/states/ErrorState';
 import { RowsSkeleton } from '../../../components/states/Skeleton';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useOpenWord } from '../useOpenWord';
@@ -44,6 +45,9 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
 
   if (!results) return <RowsSkeleton />;
   const isUnanswered = !lookup && results.length === 0;
+  if (error && isUnanswered && (recent.lookups.length === 0 || !isConnectionError(error))) {
+    return <ErrorState error={error} onRetry={refetch} />;
+  }
   return (
     <View className="flex-1" style={{ opacity: isFaded ? 0.5 : 1 }}>
       {error && (

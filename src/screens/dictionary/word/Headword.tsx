@@ -5,6 +5,7 @@ import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { HanVietText } from '../HanVietText';
 import { SpeakButton } from '../SpeakButton';
+import { listPartsOfSpeech } from './listPartsOfSpeech';
 
 const MAX_LARGE_WORD_LENGTH = 5;
 
@@ -66,7 +67,7 @@ export function Headword({ entry }: { entry: Entry }) {
         {entry.jlpt !== null && <Tag tone="brand" label={entry.jlpt} />}
         {entry.untranslated && <Tag tone="warning" label={t('dictionary.untranslated')} />}
         {entry.isCommon && <Tag label={t('dictionary.common')} />}
-        {entry.senses[0]?.partsOfSpeech.map((name) => (
+        {listPartsOfSpeech(entry.senses[0]).map((name) => (
           <Tag key={name} label={t(`grammar.partsOfSpeech.${name}`)} />
         ))}
         {entry.topics.map((topic) => (

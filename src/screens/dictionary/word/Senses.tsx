@@ -4,6 +4,7 @@ import type { Entry } from '../../../api/dictionary';
 import type { Schemas } from '../../../api/types';
 import { Text } from '../../../components/Text';
 import { SpeakButton } from '../SpeakButton';
+import { listPartsOfSpeech } from './listPartsOfSpeech';
 
 type Sense = Schemas['DictionarySense'];
 
@@ -26,12 +27,13 @@ export function Example({ example }: { example: Schemas['DictionaryExample'] }) 
   );
 }
 
-/** A sense names its parts of speech only where they differ from those of the sense before. */
+/** A sense names its parts of speech only where they differ from the headword's tags. */
 export function Senses({ entry }: { entry: Entry }) {
   const { t } = useTranslation();
 
-  function listNotes(sense: Sense, { partsOfSpeech }: Sense = sense): string[] {
-    const newParts = sense.partsOfSpeech.join() === partsOfSpeech.join() ? [] : sense.partsOfSpeech;
+  function listNotes(sense: Sense): string[] {
+    const parts = listPartsOfSpeech(sense);
+    const newParts = parts.join() === listPartsOfSpeech(entry.senses[0]).join() ? [] : parts;
     return [
       ...(sense.untranslated && !entry.untranslated ? [t('dictionary.untranslated')] : []),
       ...newParts.map((name) => t(`grammar.partsOfSpeech.${name}`)),
@@ -42,7 +44,7 @@ export function Senses({ entry }: { entry: Entry }) {
   return (
     <View className="gap-1.5 px-4 pt-3.5">
       {entry.senses.map((sense, index) => {
-        const notes = listNotes(sense, entry.senses[index - 1]);
+        const notes = listNotes(sense);
         return (
           <View key={sense.number} className="flex-row">
             <Text
