@@ -1,0 +1,1 @@
+CREATE INDEX ON users (city_id) WHERE discoverable;
