@@ -1,0 +1,153 @@
+import type { Context, ViewerContext } from '../../context.js';
+import type { Queryable } from '../../database/pool.js';
+import { queryOptionalRow, queryRows } from '../../database/query.js';
+import { requireFound, ValidationError } from '../../http/errors.js';
+import { mapPage, queryPage } from '../../http/pagination.js';
+import { buildSearchQuery, buildSearchVector } from '../../text/textSearch.js';
+import { addRegion, buildVacancySql, getPrefecture, type VacancyStatus } from '../jobs/vacancy.js';
+import { buildIsSavedSql } from '../saved/queries.js';
+import type { Order, OrderInput, OrderQuery } from './schemas.js';
+
+type OrderRow = Omit<Order, 'region'>;
+
+export const MAX_FIELD_COUNT = 100;
+
+const vacancySql = buildVacancySql('o', 'VN');
+
+export const ORDER_STATUS_SQL = vacancySql.status;
+
+const ORDERS_SQL = `
+  SELECT o.id, o.field, o.prefecture, o.openings, o.salary_jpy AS "salaryJpy", o.deadline,
+    o.requirements, o.contract_months AS "contractMonths", o.total_fee_vnd AS "totalFeeVnd",
+    o.created_at AS "createdAt", ${ORDER_STATUS_SQL} AS status,
+    ${buildIsSavedSql('o.id')} AS "isSaved",
+    (
+      SELECT json_build_object(
+        'id', p.id, 'name', p.name, 'ratingAvg', p.rating_avg, 'ratingCount', p.rating_count
+      )
+      FROM places p WHERE p.id = o.place_id
+    ) AS company
+  FROM labour_orders o`;
+
+/** In the order of `toOrderValues`. */
+const INPUT_COLUMNS_SQL = `field, prefecture, openings, salary_jpy, deadline, requirements,
+  place_id, contract_months, total_fee_vnd, search_vector`;
+
+function toOrderValues(order: OrderInput) {
+  const { nameVi, nameJa } = getPrefecture(order.prefecture);
+  return [
+    order.field,
+    order.prefecture,
+    order.openings,
+    order.salaryJpy,
+    order.deadline,
+    order.requirements,
+    order.placeId,
+    order.contractMonths,
+    order.totalFeeVnd,
+    buildSearchVector(order.field, nameVi, nameJa, order.requirements),
+  ];
+}
+
+export async function listOrders({ database, clock, viewer }: ViewerContext, query: OrderQuery) {
+  const page = await queryPage<OrderRow>(
+    database,
+    {
+      sql: `${ORDERS_SQL}
+            WHERE ${vacancySql.buildStatusFilter('$3')}
+              AND ($4::text IS NULL OR lower(o.field) = lower($4 COLLATE "vi-x-icu"))
+              AND ($5::text IS NULL OR o.prefecture = $5)
+              AND ($6::integer IS NULL OR o.salary_jpy >= $6)
+              AND ($7::uuid IS NULL OR o.place_id = $7)
+              AND ($8::tsquery IS NULL OR o.search_vector @@ $8)`,
+      values: [
+        viewer?.id,
+        clock.now(),
+        query.status,
+        query.field,
+        query.prefecture,
+        query.minSalaryJpy,
+        query.placeId,
+        buildSearchQuery(query.q),
+      ],
+      orderBy: ['deadline', 'id'],
+      direction: query.status === 'open' ? 'ASC' : 'DESC',
+    },
+    query,
+  );
+  return mapPage(page, addRegion);
+}
+
+/** Spellings that differ only in case are one field. */
+export async function listOpenOrderFields({ database, clock }: Context): Promise<string[]> {
+  const rows = await queryRows<{ field: string }>(
+    database,
+    `SELECT field FROM (
+       SELECT max(o.field) AS field FROM labour_orders o WHERE ${vacancySql.isOpen}
+       GROUP BY lower(o.field) ORDER BY count(*) DESC, field LIMIT $1
+     ) frequent_fields ORDER BY field`,
+    [MAX_FIELD_COUNT, clock.now()],
+  );
+  return rows.map(({ field }) => field);
+}
+
+export async function getOrder({ database, clock, viewer }: ViewerContext, id: string) {
+  const row = await queryOptionalRow<OrderRow>(database, `${ORDERS_SQL} WHERE o.id = $3`, [
+    viewer?.id,
+    clock.now(),
+    id,
+  ]);
+  return addRegion(requireFound(row, 'order'));
+}
+
+/** Keeps the company from being deleted until `transaction` ends. */
+async function lockCompany(transaction: Queryable, { placeId }: OrderInput): Promise<void> {
+  if (!placeId) return;
+  const company = await queryOptionalRow(
+    transaction,
+    `SELECT FROM places WHERE id = $1 AND category = 'labour_export' FOR KEY SHARE`,
+    [placeId],
+  );
+  if (!company) throw new ValidationError({ placeId: 'invalid_company' });
+}
+
+/** Runs a write on one order and returns the order's field. Throws 404 without that order. */
+async function writeOrder(transaction: Queryable, sql: string, values: unknown[]) {
+  const row = await queryOptionalRow<Pick<Order, 'field'>>(
+    transaction,
+    `${sql} RETURNING field`,
+    values,
+  );
+  return requireFound(row, 'order');
+}
+
+export async function insertOrder(transaction: Queryable, id: string, order: OrderInput) {
+  await lockCompany(transaction, order);
+  return writeOrder(
+    transaction,
+    `INSERT INTO labour_orders (id, ${INPUT_COLUMNS_SQL})
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
+    [id, ...toOrderValues(order)],
+  );
+}
+
+export async function updateOrder(transaction: Queryable, id: string, order: OrderInput) {
+  await lockCompany(transaction, order);
+  return writeOrder(
+    transaction,
+    `UPDATE labour_orders SET (${INPUT_COLUMNS_SQL}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+     WHERE id = $1`,
+    [id, ...toOrderValues(order)],
+  );
+}
+
+export function updateOrderStatus(transaction: Queryable, id: string, status: VacancyStatus) {
+  return writeOrder(transaction, 'UPDATE labour_orders SET closed = $2 WHERE id = $1', [
+    id,
+    status === 'closed',
+  ]);
+}
+
+export function deleteOrder(transaction: Queryable, id: string) {
+  return writeOrder(transaction, 'DELETE FROM labour_orders WHERE id = $1', [id]);
+}
