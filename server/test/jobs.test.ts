@@ -31,7 +31,10 @@ test.each([
   [{ prefecture: 'JP-48' }, { prefecture: 'invalid' }],
   [{ expiresAt: '2090-02-30' }, { expiresAt: 'invalid' }],
 ])('refuses a job with %j', async (fields, expectedErrors) => {
-  const { body } = await author.api.post('/jobs').send({ ...JOB_INPUT, ...fields }).expect(400);
+  const { body } = await author.api
+    .post('/jobs')
+    .send({ ...JOB_INPUT, ...fields })
+    .expect(400);
   expect(body.fieldErrors).toEqual(expectedErrors);
 });
 
@@ -62,7 +65,9 @@ test.each([
 
 test('pages through jobs, newest first', async () => {
   const jobs = [await createJob(author), await createJob(author), await createJob(author)];
-  expect(await listAllIds(guest, '/jobs', { limit: 2 })).toEqual(jobs.map(({ id }) => id).reverse());
+  expect(await listAllIds(guest, '/jobs', { limit: 2 })).toEqual(
+    jobs.map(({ id }) => id).reverse(),
+  );
 });
 
 test('concurrent retries of a create store one job', async () => {

@@ -90,7 +90,10 @@ test('Saved shows an order that a moderator closed as closed', async () => {
 test('logs each write of an order', async () => {
   await database.query('DELETE FROM moderation_actions');
   const { id } = await createOrder(moderator, { field: 'Hàn' });
-  await moderator.api.put(`/orders/${id}`).send({ ...ORDER_INPUT, field: 'Dệt' }).expect(200);
+  await moderator.api
+    .put(`/orders/${id}`)
+    .send({ ...ORDER_INPUT, field: 'Dệt' })
+    .expect(200);
   await moderator.api.put(`/orders/${id}/status`).send({ status: 'closed' }).expect(200);
   await moderator.api.delete(`/orders/${id}`).expect(204);
   await moderator.api.delete(`/orders/${id}`).expect(404);

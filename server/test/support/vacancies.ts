@@ -21,9 +21,19 @@ export const ORDER_INPUT = {
 };
 
 export async function createJob(member, fields = {}) {
-  return (await member.api.post('/jobs').send({ ...JOB_INPUT, ...fields }).expect(201)).body;
+  return (
+    await member.api
+      .post('/jobs')
+      .send({ ...JOB_INPUT, ...fields })
+      .expect(201)
+  ).body;
 }
 
 export async function createOrder(moderator, fields = {}) {
-  return (await moderator.api.post('/orders').send({ ...ORDER_INPUT, ...fields }).expect(201)).body;
+  return (
+    await moderator.api
+      .post('/orders')
+      .send({ ...ORDER_INPUT, ...fields })
+      .expect(201)
+  ).body;
 }

@@ -1,7 +1,9 @@
+import { JobFormScreen } from './JobFormScreen';
 import { JobScreen } from './JobScreen';
 import { JobsScreen } from './JobsScreen';
 
 export const jobsScreens = {
   Jobs: JobsScreen,
   Job: JobScreen,
+  JobForm: JobFormScreen,
 };

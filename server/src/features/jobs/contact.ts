@@ -41,6 +41,9 @@ function parseWebLink(text: string): ContactLink | null {
 
 /** Returns null unless `contact` is one phone number, email address or web link. */
 export function parseContact(contact: string): ContactLink | null {
-  const text = contact.normalize('NFKC').replace(/\p{Cf}/gu, '').trim();
+  const text = contact
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
   return parsePhoneNumber(text) ?? parseEmailAddress(text) ?? parseWebLink(text);
 }

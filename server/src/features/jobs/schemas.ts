@@ -48,7 +48,10 @@ export const jobSchema = z
     ...summaryFields,
     description: z.string(),
     workplace: z.string(),
-    contact: z.string().nullable().meta({ description: "Null once the author's account is deleted" }),
+    contact: z
+      .string()
+      .nullable()
+      .meta({ description: "Null once the author's account is deleted" }),
     contactLink: contactLinkSchema.nullable(),
     author: authorSchema,
     editedAt: timestampSchema.nullable(),
@@ -60,7 +63,9 @@ export const jobQuerySchema = pageQuerySchema.extend({
   kind: jobKindSchema.optional(),
   prefecture: prefectureIdSchema.optional(),
   employmentType: employmentTypeSchema.optional(),
-  minHourlyWageJpy: minimumYenQuerySchema.meta({ description: 'Excludes jobs without an hourly wage' }),
+  minHourlyWageJpy: minimumYenQuerySchema.meta({
+    description: 'Excludes jobs without an hourly wage',
+  }),
   status: vacancyStatusSchema.optional(),
   q: searchQuerySchema,
 });
