@@ -18,6 +18,11 @@ export function toImageUrls(images: readonly FormImage[]): string[] {
   return images.flatMap((image) => image.url ?? []);
 }
 
+/** For a field that holds one image at most. */
+export const toFormImage = (url: string | null | undefined) => toFormImages(url ? [url] : []);
+
+export const toImageUrl = (images: readonly FormImage[]) => toImageUrls(images)[0] ?? null;
+
 /** True for the value of an image field in which an upload is running or has failed. */
 export function hasPendingImage(value: unknown): boolean {
   return Array.isArray(value) && value.some((item: Partial<FormImage>) => item.url === null);

@@ -1,4 +1,4 @@
-function wrapSvg(background: string, content: string): string {
+export function wrapSvg(background: string, content: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900" viewBox="0 0 400 300">
     <rect width="400" height="300" fill="${background}"/>${content}</svg>`;
 }

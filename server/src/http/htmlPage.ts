@@ -15,15 +15,24 @@ export interface HtmlPage {
   title: string;
   /** Inserted as it is: pass every text in it through `escapeHtml`. */
   bodyHtml: string;
+  /** Shown by chat apps beside a shared link. */
+  previewImageUrl?: string | null;
 }
 
-export function createHtmlResponse({ language, title, bodyHtml }: HtmlPage): RawResponse {
+export function createHtmlResponse({
+  language,
+  title,
+  bodyHtml,
+  previewImageUrl,
+}: HtmlPage): RawResponse {
   const html = `<!doctype html>
 <html lang="${language}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escapeHtml(title)} · Hasu</title>
+<meta property="og:title" content="${escapeHtml(title)}">
+${previewImageUrl ? `<meta property="og:image" content="${escapeHtml(previewImageUrl)}">` : ''}
 <style>${STYLE}</style>
 </head>
 <body>

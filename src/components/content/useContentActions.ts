@@ -2,15 +2,13 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { useCurrentUser } from '../../store/hooks';
 import type { MenuAction } from '../sheets/ActionMenuButton';
-import { useConfirmation } from '../sheets/useConfirmation';
-import { useToast } from '../Toast';
+import { useDeleteAction } from './useDeleteAction';
 import { useReportSheet, type ReportTarget } from './useReportSheet';
 import { useSafetyActions } from './useSafetyActions';
 
@@ -30,24 +28,11 @@ export function useContentActions(options: ContentActionOptions): MenuAction[] {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const runMemberAction = useMemberAction();
-  const askConfirmation = useConfirmation();
-  const showToast = useToast();
+  const deleteAction = useDeleteAction(onDelete);
   const openReportSheet = useReportSheet();
   const { setBlocked, submitDecision } = useSafetyActions();
   const target = { targetType, targetId };
   const isAuthor = user?.id === author.id;
-
-  async function confirmDeletion() {
-    const isConfirmed = await askConfirmation({
-      title: t('content.deletion.title'),
-      message: t('content.deletion.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await onDelete?.();
-    showToast({ message: t('content.deletion.done') });
-  }
 
   const actions: MenuAction[] = [];
   if (isAuthor) {
@@ -69,10 +54,7 @@ export function useContentActions(options: ContentActionOptions): MenuAction[] {
       onPress: () => submitDecision(target, decision),
     });
   }
-  if (isAuthor && onDelete) {
-    const label = t('common.delete');
-    actions.push({ label, icon: Trash, isDestructive: true, onPress: confirmDeletion });
-  }
+  if (isAuthor && onDelete) actions.push(deleteAction);
 
   return actions.map((action) => ({ ...action, onPress: () => runMemberAction(action.onPress) }));
 }

@@ -13,7 +13,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useToast } from '../../components/Toast';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveForm } from '../../hooks/useLeaveForm';
-import { toFormImages, toImageUrls } from '../../lib/formImages';
+import { toFormImage, toImageUrl } from '../../lib/formImages';
 
 const COUNTRIES = ['VN', 'JP'] as const;
 
@@ -26,7 +26,7 @@ export function EditProfileScreen({ route }: StaticScreenProps<{ user: Schemas['
   const form = useForm({
     draftKey: 'profile',
     initialValues: {
-      avatarUrl: toFormImages(user.avatarUrl ? [user.avatarUrl] : []),
+      avatarUrl: toFormImage(user.avatarUrl),
       displayName: user.displayName,
       bio: user.bio,
       cityId: user.city,
@@ -35,7 +35,7 @@ export function EditProfileScreen({ route }: StaticScreenProps<{ user: Schemas['
     },
     rules: fieldRules.updateMe,
     async onSubmit({ avatarUrl: avatars, cityId: city, ...values }) {
-      const avatarUrl = toImageUrls(avatars)[0] ?? null;
+      const avatarUrl = toImageUrl(avatars);
       await updateMe({ ...values, avatarUrl, cityId: city?.id ?? null }).unwrap();
       showToast({ message: t('account.profile.saved') });
       leaveForm();

@@ -1,3 +1,5 @@
 import type { Feature } from '../feature.js';
+import { videoContentType } from './queries.js';
+import { videoRoutes } from './routes.js';
 
-export const videosFeature: Feature = { routes: [] };
+export const videosFeature: Feature = { routes: videoRoutes, contentTypes: [videoContentType] };

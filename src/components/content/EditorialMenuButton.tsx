@@ -1,0 +1,39 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { useMemberAction } from '../../hooks/useMemberAction';
+import { useCurrentUser } from '../../store/hooks';
+import { ActionMenuButton, type MenuAction } from '../sheets/ActionMenuButton';
+import { useDeleteAction } from './useDeleteAction';
+
+interface EditorialMenuButtonProps {
+  onEdit: () => void;
+  onDelete: () => Promise<unknown>;
+  otherActions?: MenuAction[];
+}
+
+/** The menu of content that moderators publish. Others see nothing. */
+export function EditorialMenuButton({
+  onEdit,
+  onDelete,
+  otherActions = [],
+}: EditorialMenuButtonProps) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const runMemberAction = useMemberAction();
+  const deleteAction = useDeleteAction(onDelete);
+  if (user?.role !== 'moderator') return null;
+
+  const actions = [
+    { label: t('common.edit'), icon: Pencil, onPress: onEdit },
+    ...otherActions,
+    deleteAction,
+  ];
+  return (
+    <ActionMenuButton
+      actions={actions.map((action) => ({
+        ...action,
+        onPress: () => runMemberAction(action.onPress),
+      }))}
+    />
+  );
+}
