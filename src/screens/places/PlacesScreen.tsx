@@ -1,5 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useListPlacesInfiniteQuery } from '../../api/places';
+import type { Schemas } from '../../api/types';
+import { Button } from '../../components/Button';
+import { ChipGroup } from '../../components/ChipGroup';
+import { FloatingButton } from '../../components/FloatingButton';
+import { MenuRow } from '../../components/MenuRow';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { EmptyState } from '../../components/states/EmptyState';
+import { NoMatchState } from '../../components/states/NoMatchState';
+import { RowsSkeleton } from '../../components/states/Skeleton';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useMemberAction } from '../../hooks/useMemberAction';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useCurrentUser } from '../../store/hooks';
+import { usePlaceOptions } from './categories';
+import { LocationNotice } from './LocationNotice';
+import { PlaceRow } from './PlaceRow';
+import { useDevicePosition } from './useDevicePosition';
+
+/** Vietnam lies west of this longitude, and Japan east of it. */
+const DIVIDING_LONGITUDE = 120;
 
 export function PlacesScreen() {
-  return <Screen isTab>{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const runMemberAction = useMemberAction();
+  const { categoryOptions, countryOptions } = usePlaceOptions();
+  const { status, position, requestPosition } = useDevicePosition();
+  const [chosenCountry, setChosenCountry] = useState<Schemas['Country']>();
+  const [category, setCategory] = useState<Schemas['PlaceCategory']>();
+  const [searchText, setSearchText] = useState('');
+  const q = useDebouncedValue(searchText.trim());
+  const deviceCountry = position && (position.lng > DIVIDING_LONGITUDE ? 'JP' : 'VN');
+  const country = chosenCountry ?? deviceCountry ?? user?.country ?? 'VN';
+  const otherCountry = country === 'VN' ? 'JP' : 'VN';
+  const query = usePagedQuery(
+    q ? null : ['places', country, category],
+    useListPlacesInfiniteQuery({ country, category, q, ...position }),
+  );
+  const isModerator = user?.role === 'moderator';
+
+  function clearFilters() {
+    setCategory(undefined);
+    setSearchText('');
+  }
+
+  const header = (
+    <>
+      <LocationNotice
+        status={status}
+        offer={t('places.locationOffer')}
+        onRequest={requestPosition}
+        className="mx-4 mt-2"
+      />
+      {!q && (
+        <MenuRow
+          icon={UsersRound}
+          title={t('people.title')}
+          onPress={() => runMemberAction(() => navigation.navigate('PeopleNearby'))}
+        />
+      )}
+    </>
+  );
+  const empty = (
+    <>
+      {q || category ? (
+        <NoMatchState onClear={clearFilters} />
+      ) : (
+        <EmptyState icon={MapPin} title={t('places.empty')} message={t('places.emptyHint')} />
+      )}
+      <Button
+        variant="plain"
+        isCompact
+        label={t(`places.switchTo.${otherCountry}`)}
+        onPress={() => setChosenCountry(otherCountry)}
+        className="-mt-10 self-center"
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      isTab
+      title={t('common.tabs.Places')}
+      actions={
+        <View className="pr-2.5">
+          <SegmentedControl
+            isCompact
+            options={countryOptions}
+            value={country}
+            onChange={setChosenCountry}
+          />
+        </View>
+      }
+    >
+      <View className="px-4 pb-2">
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t('places.search')}
+        />
+      </View>
+      <ChipGroup
+        options={[{ value: undefined, label: t('common.all') }, ...categoryOptions]}
+        value={category}
+        onChange={setCategory}
+      />
+      <PagedList
+        // A new filter starts at the first row.
+        key={[country, category, q].join()}
+        query={query}
+        header={header}
+        getKey={(place) => place.id}
+        renderItem={(place) => <PlaceRow place={place} />}
+        skeleton={<RowsSkeleton thumbnailSize={48} />}
+        hasFloatingButton={isModerator}
+        empty={empty}
+      />
+      {isModerator && (
+        <FloatingButton
+          icon={Plus}
+          label={t('places.add')}
+          onPress={() => navigation.navigate('PlaceForm', { country, category })}
+        />
+      )}
+    </Screen>
+  );
 }
