@@ -117,8 +117,8 @@ export function PlacesScreen() {
         onChange={setCategory}
       />
       <PagedList
-        // A new filter starts at the first row.
-        key={[country, category, q].join()}
+        // A new filter or order starts at the first row.
+        key={[country, category, q, position !== undefined].join()}
         query={query}
         header={header}
         getKey={(place) => place.id}
