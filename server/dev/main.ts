@@ -29,8 +29,6 @@ await runCommand(async () => {
   });
   await importDictionary(dependencies.database, { onProgress: console.log });
 
-  await importDictionary(dependencies.database, { onProgress: console.log });
-
   const { httpServer } = await listenOnPort(config.PORT);
   const server = startDevServer(httpServer, dependencies);
   await seedSamples(server.context);
