@@ -1,3 +1,4 @@
 import type { Feature } from '../feature.js';
+import { rateRoutes } from './routes.js';
 
-export const ratesFeature: Feature = { routes: [] };
+export const ratesFeature: Feature = { routes: rateRoutes };
