@@ -9,6 +9,7 @@ import { runDatabaseCommand } from './runCommand.js';
 const USAGE = `Usage: npm run rates:import -- ${CSV_USAGE} [--confirm-jumps]`;
 const ISSUE_DESCRIPTIONS = {
   unknown_rate_code: `not one of ${RATE_CODES.join(', ')}`,
+  invalid_price: 'not a price from 0.01 to 9,999,999,999 VND',
   sell_below_buy: 'sellVnd is below buyVnd; the columns may be swapped',
   spread_too_wide: 'sellVnd is more than twice buyVnd; check the separators',
 };

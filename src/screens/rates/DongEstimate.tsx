@@ -1,6 +1,22 @@
-import { View } from 'react-native';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../hooks/useFormatters';
+import { convertYenToDong } from '../../lib/exchange';
+import { useRates } from './useRates';
 
-/** The approximate đồng value of a yen amount. Renders nothing without a rate. */
+const SIGNIFICANT_DIGIT_COUNT = 3;
+/** A list mounts one estimate a row, and they share one request. */
+const MAX_RESPONSE_AGE_SECONDS = 600;
+
+/** The approximate đồng value of a whole yen amount. Renders nothing without a rate. */
 export function DongEstimate({ yenAmount }: { yenAmount: number }) {
-  return <View key={yenAmount} />;
+  const { formatDong } = useFormatters();
+  const { findRate } = useRates({ refetchOnMountOrArgChange: MAX_RESPONSE_AGE_SECONDS });
+  const rate = findRate('JPY');
+  if (!rate || yenAmount === 0) return null;
+  const dongAmount = convertYenToDong(yenAmount, rate.buyVnd);
+  return (
+    <Text variant="caption" color="tertiary">
+      ≈ {formatDong(Number(dongAmount.toPrecision(SIGNIFICANT_DIGIT_COUNT)))}
+    </Text>
+  );
 }

@@ -1,7 +1,9 @@
-import { RateEditorScreen } from './RateEditorScreen';
+import { RateEditorScreen } from './editor/RateEditorScreen';
+import { RateScreen } from './RateScreen';
 import { RatesScreen } from './RatesScreen';
 
 export const ratesScreens = {
   Rates: RatesScreen,
+  Rate: RateScreen,
   RateEditor: RateEditorScreen,
 };

@@ -1,4 +1,4 @@
-import { ForecastEditorScreen } from './ForecastEditorScreen';
+import { ForecastEditorScreen } from './editor/ForecastEditorScreen';
 import { WeatherScreen } from './WeatherScreen';
 
 export const weatherScreens = {

@@ -9,7 +9,7 @@ import {
   toPreview,
 } from '../../csv/importPlan.js';
 import { runTransaction } from '../../database/transaction.js';
-import { NotFoundError, requireFound, ValidationError } from '../../http/errors.js';
+import { ApiError, NotFoundError, requireFound, ValidationError } from '../../http/errors.js';
 import { defineRoute } from '../../http/route.js';
 import { findCity } from '../cities/cityList.js';
 import { logModerationAction } from '../moderation/actionLog.js';
@@ -83,7 +83,9 @@ const putForecastDay = defineRoute({
     }
     const forecast = { ...body, city: getCity(params.cityId), date: params.date };
     const rows = await planForecasts(database, [forecast], clock.now());
-    if (countOutcomes(rows).skipped > 0) throw new ValidationError({ date: 'past_day' });
+    if (countOutcomes(rows).skipped > 0) {
+ throw new ApiError(400, 'past_day', `${params.date} has ended in ${params.cityId}`);
+}
     // Saving the same values confirms them, which renews their age.
     const confirmedRows = rows.map((row) => ({ ...row, outcome: 'updated' as const }));
     await storeModeratorForecasts(context, 'update', confirmedRows);

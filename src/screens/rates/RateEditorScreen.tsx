@@ -1,5 +1,0 @@
-import { Screen } from '../../components/Screen';
-
-export function RateEditorScreen() {
-  return <Screen>{null}</Screen>;
-}

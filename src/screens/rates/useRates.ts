@@ -1,0 +1,14 @@
+import { useListRatesQuery } from '../../api/rates';
+import type { Schemas } from '../../api/types';
+import { useCachedQuery } from '../../hooks/useCachedQuery';
+
+type QueryOptions = Parameters<typeof useListRatesQuery>[1];
+
+const POLLING_OPTIONS = { pollingInterval: 10 * 60 * 1000, skipPollingIfUnfocused: true };
+
+export function useRates(options: QueryOptions = POLLING_OPTIONS) {
+  const query = useCachedQuery(['rates'], useListRatesQuery(undefined, options));
+  const findRate = (code: Schemas['RateCode'] | null) =>
+    query.data?.items.find((rate) => rate.code === code);
+  return { query, findRate };
+}

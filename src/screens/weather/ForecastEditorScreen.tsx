@@ -1,5 +1,0 @@
-import { Screen } from '../../components/Screen';
-
-export function ForecastEditorScreen() {
-  return <Screen>{null}</Screen>;
-}

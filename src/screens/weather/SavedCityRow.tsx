@@ -1,0 +1,50 @@
+import House from 'lucide-react-native/icons/house';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '../../api/types';
+import type { CityChange } from '../../api/weatherCities';
+import { ActionMenuButton, type MenuAction } from '../../components/sheets/ActionMenuButton';
+import { Tag } from '../../components/Tag';
+import { Touchable } from '../../components/Touchable';
+import { TodaySummary } from './TodaySummary';
+
+interface SavedCityRowProps {
+  city: Schemas['City'];
+  isHome: boolean;
+  onSelect: () => void;
+  onChange: (change: CityChange) => void;
+}
+
+export function SavedCityRow({ city, isHome, onSelect, onChange }: SavedCityRowProps) {
+  const { t } = useTranslation();
+  const homeAction: MenuAction = {
+    label: t('weather.setHome'),
+    icon: House,
+    onPress: () => onChange({ type: 'setHome', city }),
+  };
+  const removeAction: MenuAction = {
+    label: t('weather.remove'),
+    icon: Trash2,
+    isDestructive: true,
+    onPress: () => onChange({ type: 'remove', city }),
+  };
+  return (
+    <View className="mx-4 flex-row items-center border-b border-border">
+      <Touchable onPress={() => onSelect()} className="flex-1 gap-1 py-2.5">
+        <TodaySummary city={city} isCompact />
+        {isHome && (
+          <View className="flex-row pl-10">
+            <Tag label={t('weather.isHome')} tone="brand" />
+          </View>
+        )}
+      </Touchable>
+      <View className="-mr-2.5">
+        <ActionMenuButton
+          color="tertiary"
+          actions={isHome ? [removeAction] : [homeAction, removeAction]}
+        />
+      </View>
+    </View>
+  );
+}
