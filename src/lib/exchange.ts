@@ -9,7 +9,7 @@ export function isQuoteOutdated({ at }: { at: string }, now: Date): boolean {
   return now.getTime() - Date.parse(at) > MAX_QUOTE_AGE_MS;
 }
 
-/** Integers keep the arithmetic exact: in floating point, 50 × 160.07 is below 8003.5. */
+/** Integers keep the arithmetic exact: in floating point, 50 × 160.17 is below 8008.5. */
 function scalePrice(priceVnd: number): bigint {
   return BigInt(priceVnd.toFixed(PRICE_DECIMAL_PLACES).replace('.', ''));
 }

@@ -12,7 +12,7 @@ export function DongEstimate({ yenAmount }: { yenAmount: number }) {
   const { formatDong } = useFormatters();
   const { findRate } = useRates({ refetchOnMountOrArgChange: MAX_RESPONSE_AGE_SECONDS });
   const rate = findRate('JPY');
-  if (!rate || yenAmount === 0) return null;
+  if (!rate || !Number.isInteger(yenAmount) || yenAmount <= 0) return null;
   const dongAmount = convertYenToDong(yenAmount, rate.buyVnd);
   return (
     <Text variant="caption" color="tertiary">

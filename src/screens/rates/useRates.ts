@@ -1,8 +1,9 @@
+import type { SubscriptionOptions } from '@reduxjs/toolkit/query';
 import { useListRatesQuery } from '../../api/rates';
 import type { Schemas } from '../../api/types';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 
-type QueryOptions = Parameters<typeof useListRatesQuery>[1];
+type QueryOptions = SubscriptionOptions & { refetchOnMountOrArgChange?: number };
 
 const POLLING_OPTIONS = { pollingInterval: 10 * 60 * 1000, skipPollingIfUnfocused: true };
 
