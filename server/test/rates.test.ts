@@ -59,7 +59,8 @@ test('has the last quote of each day in the history, and nothing for a day witho
 
 test("reads a Vietnamese spreadsheet as the same quotes as a bank's file", async () => {
   await importRows(['USD,"25,520.00","25,900.50",2027-01-20T02:00:00Z']).expect(200);
-  const csv = '\ufeffTỷ giá\r\nMã;Mua;Bán;Thời gian\r\nusd;25.520,00 ₫;25.900,5;20/01/2027 9:00 +07';
+  const csv =
+    '\ufeffTỷ giá\r\nMã;Mua;Bán;Thời gian\r\nusd;25.520,00 ₫;25.900,5;20/01/2027 9:00 +07';
 
   const { body } = await moderator.api.post('/rates/import').send({ csv });
 

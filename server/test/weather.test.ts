@@ -57,7 +57,8 @@ describe('forecasts', () => {
 
 describe('editing', () => {
   test('reads names, units and decimal commas', async () => {
-    const csv = 'Thành phố;Ngày;Thời tiết;Min (°C);Max (°C);Khả năng mưa\n札幌;20/01/2027;Tuyết;-7,5;−1°C;90%';
+    const csv =
+      'Thành phố;Ngày;Thời tiết;Min (°C);Max (°C);Khả năng mưa\n札幌;20/01/2027;Tuyết;-7,5;−1°C;90%';
     await moderator.api.post('/weather/import').send({ csv }).expect(200);
     expect(await listDays('jp-sapporo')).toMatchObject([
       { condition: 'snow', minC: -7.5, maxC: -1, rainChance: 90 },

@@ -47,13 +47,15 @@ export const weather = defineTranslations({
       rainChance: 'Khả năng mưa',
       submit: 'Lưu ngày này',
       stored: 'Đã lưu dự báo ngày {{date}}',
-      csvHint: 'Dòng đầu là tên cột: city, date, condition, minC, maxC và rainChance (không bắt buộc).',
+      csvHint:
+        'Dòng đầu là tên cột: city, date, condition, minC, maxC và rainChance (không bắt buộc).',
       skipped: 'Ngày này đã qua, hoặc đã có dự báo mới hơn',
     },
     errorCodes: {
       unknown_city: 'Không có thành phố này trong danh sách.',
       ambiguous_city: 'Có nhiều thành phố trùng tên. Hãy ghi mã thành phố, ví dụ jp-tokyo.',
-      unknown_condition: 'Hãy ghi một trong: nắng, nắng nhẹ, nhiều mây, sương mù, mưa rào, mưa, mưa dông, tuyết.',
+      unknown_condition:
+        'Hãy ghi một trong: nắng, nắng nhẹ, nhiều mây, sương mù, mưa rào, mưa, mưa dông, tuyết.',
       invalid_temperature: 'Hãy nhập từ −50 đến 50 °C.',
       invalid_percentage: 'Hãy nhập số nguyên từ 0 đến 100.',
       max_below_min: 'Nhiệt độ cao nhất không được dưới mức thấp nhất.',
@@ -113,7 +115,8 @@ export const weather = defineTranslations({
     errorCodes: {
       unknown_city: 'この都市はリストにありません。',
       ambiguous_city: '同じ名前の都市が複数あります。都市ID（例：jp-tokyo）で指定してください。',
-      unknown_condition: '晴れ、晴れ時々曇り、曇り、霧、にわか雨、雨、雷雨、雪のいずれかにしてください。',
+      unknown_condition:
+        '晴れ、晴れ時々曇り、曇り、霧、にわか雨、雨、雷雨、雪のいずれかにしてください。',
       invalid_temperature: '−50〜50°Cで入力してください。',
       invalid_percentage: '0〜100の整数で入力してください。',
       max_below_min: '最高気温は最低気温以上にしてください。',

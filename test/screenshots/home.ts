@@ -42,7 +42,10 @@ const reopenOffline = (open: Scenario['run']) => async (context: ScenarioContext
 };
 
 async function stubOutdatedRates({ server, network }: ScenarioContext) {
-  const { items } = await callApi<{ items: { buyVnd: number; unit: string }[] }>(server, 'GET /rates');
+  const { items } = await callApi<{ items: { buyVnd: number; unit: string }[] }>(
+    server,
+    'GET /rates',
+  );
   const at = new Date(Date.now() - SEVEN_HOURS_MS).toISOString();
   const goldPrices = { buyVnd: 170_500_000, sellVnd: 173_500_000 };
   await network.stubResponse(/^\/rates$/, {
@@ -111,7 +114,11 @@ const moderatorScenarios: Scenario[] = [
     name: 'rate-import-preview',
     run: pasteCsv(
       'RateEditor',
-      [RATES_HEADER, 'JPY;16842;17690;2026-01-20 09:00+07', 'USD;25.520,00;25900;2026-01-20 09:00+07'],
+      [
+        RATES_HEADER,
+        'JPY;16842;17690;2026-01-20 09:00+07',
+        'USD;25.520,00;25900;2026-01-20 09:00+07',
+      ],
       'csvImport.preview',
     ),
   },
@@ -136,7 +143,11 @@ const moderatorScenarios: Scenario[] = [
     name: 'forecast-import-preview',
     run: pasteCsv(
       'ForecastEditor',
-      ['city,date,condition,minC,maxC', `Sapporo,${tomorrow},snow,-7,-1`, 'Huế,2026-01-20,mưa,17,21'],
+      [
+        'city,date,condition,minC,maxC',
+        `Sapporo,${tomorrow},snow,-7,-1`,
+        'Huế,2026-01-20,mưa,17,21',
+      ],
       'csvImport.preview',
     ),
   },

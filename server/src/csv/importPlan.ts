@@ -23,7 +23,9 @@ export const rowOutcomeSchema = z
   .meta({ id: 'RowOutcome' });
 export type RowOutcome = z.output<typeof rowOutcomeSchema>;
 
-export const importCountsSchema = z.object({ created: z.int(), updated: z.int(), unchanged: z.int(), skipped: z.int() }).meta({ id: 'ImportCounts' });
+export const importCountsSchema = z
+  .object({ created: z.int(), updated: z.int(), unchanged: z.int(), skipped: z.int() })
+  .meta({ id: 'ImportCounts' });
 export type ImportCounts = z.output<typeof importCountsSchema>;
 
 /** What an import would do with each row. It can be stored only when `issues` is empty. */

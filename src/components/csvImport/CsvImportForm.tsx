@@ -39,7 +39,11 @@ interface CsvImportFormProps<Row> extends Pick<CsvPreviewProps<Row>, 'describeRo
 const INITIAL_VALUES: CsvValues = { csv: '', decimalSeparator: null, dateOrder: null };
 
 function toCsvInput({ csv, decimalSeparator, dateOrder }: CsvValues): CsvInput {
-  return { csv, decimalSeparator: decimalSeparator ?? undefined, dateOrder: dateOrder ?? undefined };
+  return {
+    csv,
+    decimalSeparator: decimalSeparator ?? undefined,
+    dateOrder: dateOrder ?? undefined,
+  };
 }
 
 /** Previews pasted CSV as it changes, and asks how to read it only when it is ambiguous. */
@@ -56,7 +60,9 @@ export function CsvImportForm<Row extends PreviewRow>(props: CsvImportFormProps<
     async onSubmit(values) {
       const { created, updated } = await onImport(toCsvInput(values));
       const count = created + updated;
-      showToast({ message: count > 0 ? t('csvImport.stored', { count }) : t('csvImport.noChange') });
+      showToast({
+        message: count > 0 ? t('csvImport.stored', { count }) : t('csvImport.noChange'),
+      });
       leaveForm();
     },
   });

@@ -54,7 +54,9 @@ function ItemRow({ title, detail, updatedAt, isStale, onPress }: Item) {
 /** Lists the stale items first. */
 function Section({ title, items }: { title: string; items: Item[] }) {
   if (items.length === 0) return null;
-  const sortedItems = [...items].sort((left, right) => Number(right.isStale) - Number(left.isStale));
+  const sortedItems = [...items].sort(
+    (left, right) => Number(right.isStale) - Number(left.isStale),
+  );
   return (
     <>
       <SectionTitle isSubtle title={title} />

@@ -18,7 +18,10 @@ export function useForecast(cityId: string) {
   const now = useNow();
   const days = (query.data?.days ?? [])
     .map((day): UpcomingDay => {
-      return { ...day, daysAhead: Math.ceil((Date.parse(day.endsAt) - now.getTime()) / DAY_MS) - 1 };
+      return {
+        ...day,
+        daysAhead: Math.ceil((Date.parse(day.endsAt) - now.getTime()) / DAY_MS) - 1,
+      };
     })
     .filter(({ daysAhead }) => daysAhead >= 0);
   const failure = isConnectionError(query.error) ? 'offline' : 'failed';

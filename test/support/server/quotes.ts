@@ -2,7 +2,10 @@ import { runSql } from './runSql';
 import type { TestServer } from './startServer';
 
 /** Replaces every stored quote with yen quotes of these ages and buying prices. */
-export async function replaceYenQuotes(server: TestServer, quotes: [hoursAgo: number, buyVnd: number][]) {
+export async function replaceYenQuotes(
+  server: TestServer,
+  quotes: [hoursAgo: number, buyVnd: number][],
+) {
   await runSql(server, 'TRUNCATE rate_quotes');
   for (const quote of quotes) {
     await runSql(

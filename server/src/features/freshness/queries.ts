@@ -9,7 +9,12 @@ import { listForecasts } from '../weather/forecastQueries.js';
 import { FORECAST_DAY_COUNT } from '../weather/schemas.js';
 import type { Freshness } from './schemas.js';
 
-const MAX_AGES_MS = { rate: 6 * HOUR_MS, forecast: 2 * DAY_MS, news: 7 * DAY_MS, video: 14 * DAY_MS };
+const MAX_AGES_MS = {
+  rate: 6 * HOUR_MS,
+  forecast: 2 * DAY_MS,
+  news: 7 * DAY_MS,
+  video: 14 * DAY_MS,
+};
 /** Home shows these, so they are listed even without a quote. */
 const HOME_RATE_CODES: RateCode[] = ['JPY', 'USD', 'GOLD_SJC'];
 

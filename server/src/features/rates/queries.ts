@@ -2,12 +2,20 @@ import type { Queryable } from '../../database/pool.js';
 import { queryRows } from '../../database/query.js';
 import { TIME_ZONES } from '../cities/cityList.js';
 import { addDays, getLocalDate } from '../weather/localDate.js';
-import { getRateUnit, RATE_CODES, type Quote, type Rate, type RateCode, type RateHistory } from './schemas.js';
+import {
+  getRateUnit,
+  RATE_CODES,
+  type Quote,
+  type Rate,
+  type RateCode,
+  type RateHistory,
+} from './schemas.js';
 
 type RateRow = Quote & { amountVnd: number; percent: number; since: string | null };
 
 /** Prices become `float8` only here, after all arithmetic, to leave as JSON numbers. */
-const QUOTE_COLUMNS = 'q.code, q.buy_vnd::float8 AS "buyVnd", q.sell_vnd::float8 AS "sellVnd", q.at';
+const QUOTE_COLUMNS =
+  'q.code, q.buy_vnd::float8 AS "buyVnd", q.sell_vnd::float8 AS "sellVnd", q.at';
 
 /** The newest quote of each code that has one. */
 export async function listRates(database: Queryable): Promise<Rate[]> {

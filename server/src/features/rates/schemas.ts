@@ -20,8 +20,8 @@ export function getRateUnit(code: RateCode) {
 
 export const priceSchema = z
   .number()
-  .min(0.01, { error: 'invalid_price' })
-  .max(9_999_999_999, { error: 'invalid_price' })
+  .min(0.01, { error: 'invalid_price', abort: true })
+  .max(9_999_999_999, { error: 'invalid_price', abort: true })
   .meta({ description: 'In đồng; stored to 4 decimal places' });
 
 const pricesSchema = z.object({ buyVnd: priceSchema, sellVnd: priceSchema });

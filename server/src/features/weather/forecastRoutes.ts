@@ -84,8 +84,8 @@ const putForecastDay = defineRoute({
     const forecast = { ...body, city: getCity(params.cityId), date: params.date };
     const rows = await planForecasts(database, [forecast], clock.now());
     if (countOutcomes(rows).skipped > 0) {
- throw new ApiError(400, 'past_day', `${params.date} has ended in ${params.cityId}`);
-}
+      throw new ApiError(400, 'past_day', `${params.date} has ended in ${params.cityId}`);
+    }
     // Saving the same values confirms them, which renews their age.
     const confirmedRows = rows.map((row) => ({ ...row, outcome: 'updated' as const }));
     await storeModeratorForecasts(context, 'update', confirmedRows);

@@ -49,7 +49,7 @@ const buildNameKey = (name: string) => normalizeSearchText(name).replace(/[^\p{L
 
 const cityIndex = cityEntries.map(({ city, aliases }) => ({
   city,
-  nameKeys: [city.id, city.nameVi, city.nameJa].map(buildNameKey),
+  nameKeys: [city.id, city.nameVi, city.nameJa, city.nameJa.replace(/市$/, '')].map(buildNameKey),
   aliasKeys: aliases.map(buildNameKey),
 }));
 

@@ -12,7 +12,7 @@ export const conditionSchema = z
   .enum(['sunny', 'partly_cloudy', 'cloudy', 'fog', 'showers', 'rain', 'storm', 'snow'])
   .meta({ id: 'WeatherCondition' });
 
-const temperatureError = { error: 'invalid_temperature' };
+const temperatureError = { error: 'invalid_temperature', abort: true };
 export const temperatureSchema = z.number().min(-50, temperatureError).max(50, temperatureError);
 
 const percentageError = { error: 'invalid_percentage' };
