@@ -3,6 +3,8 @@ import type { Scenario, ScenarioContext } from '../support/preview/Scenario';
 import { callApi } from '../support/server/callApi';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
+/** A click during the animation makes the browser scroll the sheet's container. */
+const SHEET_OPENING_MS = 1500;
 const AGENCY = 'Du học Ánh Dương';
 const openPlaces = (context: ScenarioContext) => clickTab(context, 'Places');
 const locateInTokyo = ({ setPosition }: ScenarioContext) => setPosition({ lat: 35.7, lng: 139.7 });
@@ -114,6 +116,7 @@ export const scenarios: Scenario[] = [
     run: createSequence(
       visitAgency,
       createClick('places.writeReview'),
+      ({ page }) => page.waitForTimeout(SHEET_OPENING_MS),
       ({ page }) => page.getByRole('radio').nth(2).click(),
       createClick('places.review.send'),
     ),

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import type { Schemas } from '../../../api/types';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
@@ -14,6 +14,7 @@ import { GUTTER } from '../../../theme/tokens';
 import { buildLandPath, decodeCoastlines, layOutCityLabels, type Box } from './mapGeometry';
 
 const HEIGHT = 200;
+const MAX_CITY_COUNT = 10;
 const SCALE_BAR_WIDTH = 50;
 /** The distance that the scale bar spans at each zoom level. */
 const SCALE_BAR_KM = { near: 10, middle: 25, far: 50 };
@@ -47,13 +48,14 @@ export function PlaceMap({ place }: { place: Schemas['Place'] }) {
     ...city,
     name: getLocalName(city, language),
   }));
-  const labels = layOutCityLabels(cities, viewport, listReservedBoxes(width));
+  const labels = layOutCityLabels(cities, viewport, listReservedBoxes(width)).slice(0, MAX_CITY_COUNT);
   const { near, middle, far } = SCALE_BAR_KM;
 
   return (
     <View className="mx-4 overflow-hidden rounded-card border border-border bg-info-subtle">
       <View accessible role="img" aria-label={t('places.map', { name: place.name })}>
         <Svg width={width} height={HEIGHT}>
+<Rect width={width} height={HEIGHT} fill={colors.info} fillOpacity={0.12} />
           <Path
             d={landPath}
             fill={colors.muted}

@@ -94,12 +94,12 @@ export function layOutCityLabels(
   reservedBoxes: Box[],
 ) {
   const occupiedBoxes = [...reservedBoxes];
-  const isFree = (box: Box) =>
+  const isFree = (box: Box, obstacles: Box[]) =>
     box.left >= 0 &&
     box.top >= 0 &&
     box.left + box.width <= viewport.width &&
     box.top + box.height <= viewport.height &&
-    !occupiedBoxes.some((other) => checkOverlap(box, other));
+    !obstacles.some((other) => checkOverlap(box, other));
 
   return cities.flatMap(({ name, ...position }) => {
     const { x, y } = projectPosition(position, viewport);
@@ -109,10 +109,11 @@ export function layOutCityLabels(
       { ...size, top, left: x + LABEL_GAP, textAlign: 'left' as const },
       { ...size, top, left: x - LABEL_GAP - size.width, textAlign: 'right' as const },
       { ...size, top: y + LABEL_GAP, left: x - size.width / 2, textAlign: 'center' as const },
-    ].find(isFree);
+    ].find((candidate) => isFree(candidate, occupiedBoxes));
     const dotBox = { left: x - LABEL_GAP, top, width: 2 * LABEL_GAP, height: LABEL_HEIGHT };
+    // A dot may lie under the pin, since a place is often in the centre of its city.
     const labelBoxes = occupiedBoxes.slice(reservedBoxes.length);
-    if (!box || labelBoxes.some((other) => checkOverlap(dotBox, other))) return [];
+    if (!box || !isFree(dotBox, labelBoxes)) return [];
     occupiedBoxes.push(box, dotBox);
     return [{ name, x, y, box }];
   });
