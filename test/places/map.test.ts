@@ -17,6 +17,8 @@ it('omits a city that is out of view or on top of a larger one', () => {
 });
 
 it('decodes a coastline that passes Cape Inubō', () => {
-  const distances = decodeCoastlines('JP').flat().map(({ lat, lng }) => Math.hypot(lat - 35.708, lng - 140.869));
+  const distances = decodeCoastlines('JP')
+    .flat()
+    .map(({ lat, lng }) => Math.hypot(lat - 35.708, lng - 140.869));
   expect(Math.min(...distances)).toBeLessThan(0.03);
 });

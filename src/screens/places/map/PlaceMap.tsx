@@ -48,14 +48,17 @@ export function PlaceMap({ place }: { place: Schemas['Place'] }) {
     ...city,
     name: getLocalName(city, language),
   }));
-  const labels = layOutCityLabels(cities, viewport, listReservedBoxes(width)).slice(0, MAX_CITY_COUNT);
+  const labels = layOutCityLabels(cities, viewport, listReservedBoxes(width)).slice(
+    0,
+    MAX_CITY_COUNT,
+  );
   const { near, middle, far } = SCALE_BAR_KM;
 
   return (
     <View className="mx-4 overflow-hidden rounded-card border border-border bg-info-subtle">
       <View accessible role="img" aria-label={t('places.map', { name: place.name })}>
         <Svg width={width} height={HEIGHT}>
-<Rect width={width} height={HEIGHT} fill={colors.info} fillOpacity={0.12} />
+          <Rect width={width} height={HEIGHT} fill={colors.info} fillOpacity={0.12} />
           <Path
             d={landPath}
             fill={colors.muted}
