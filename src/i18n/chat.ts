@@ -29,7 +29,7 @@ export const chat = defineTranslations({
     notConnected: 'Chưa kết nối',
     notConnectedHint: 'Đang thử kết nối lại. Nội dung bạn nhập vẫn được giữ.',
     removeQuote: 'Bỏ tin rao',
-    listingUnavailable: 'Tin rao này không còn nữa',
+    listingUnavailable: 'Tin rao không còn',
     viewListing: 'Xem tin rao',
     blocked: 'Bạn đã chặn thành viên này.',
     deleted: 'Tài khoản này đã bị xóa nên bạn không thể trả lời.',

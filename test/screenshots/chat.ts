@@ -27,6 +27,29 @@ async function openChangedChat(context: ScenarioContext, changes: (sample) => ob
   await openChat(context);
 }
 
+/** Shows a quote in each of its forms: available, deleted, and above the input. */
+async function openChatWithQuotes(context: ScenarioContext) {
+  const { page, server, network } = context;
+  const session = server.sessions.member;
+  const [{ id }] = (await callApi(server, 'GET /conversations', session)).items;
+  const { items } = await callApi(server, `GET /conversations/${id}/messages`, session);
+  const title = 'Nồi cơm điện 5,5 gō còn bảo hành, tặng kèm bộ bát phở';
+  const listing = { targetId: id, title, imageUrl: items[3].thumbnailUrl, status: 'active' };
+  await network.stubResponse(HISTORY_PATH, {
+    items: [
+      { ...items[0], listingId: id, text: 'Món này anh bán rồi.' },
+      { ...items[2], listingId: id, listing, text: 'Còn không anh?' },
+    ],
+    nextCursor: null,
+  });
+  const quote = { id, title, priceText: '3.500 yên', imageUrl: listing.imageUrl };
+  await page.evaluate(
+    ([key, value]) => localStorage.setItem(key, value),
+    [`draft:chat:${id}`, JSON.stringify({ values: { listing: quote }, idempotencyKey: null })],
+  );
+  await openChat(context);
+}
+
 /** Lets the socket connect, but keeps `message:send` from the server. */
 function dropSentMessages({ page }: ScenarioContext) {
   return page.routeWebSocket(/socket\.io/, (socket) => {
@@ -65,6 +88,7 @@ const memberScenarios: Scenario[] = [
     run: openChat,
   },
   { name: 'error', prepare: ({ network }) => network.failRequests(HISTORY_PATH), run: openChat },
+  { name: 'listing-quotes', run: openChatWithQuotes },
   { name: 'sending', prepare: dropSentMessages, run: sendText },
   {
     name: 'failed-offline',
