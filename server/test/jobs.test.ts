@@ -55,6 +55,7 @@ test.each([
   [{ employmentType: 'dispatch' }, { employmentType: 'dispatch' }],
   [{ minHourlyWageJpy: 1301 }, { hourlyWageJpy: 1301 }],
   [{ q: 'dong hop' }, { title: 'Đóng hộp cơm' }],
+  [{ q: 'dong hop', kind: 'baito' }, { title: 'Đóng hộp cơm' }],
   [{ q: '大阪' }, { prefecture: 'JP-27' }],
 ])('filters by %j', async (query, fields) => {
   await createJob(author);

@@ -25,6 +25,9 @@ const SUMMARY_COLUMNS_SQL = `j.id, j.kind, j.title, j.employer, j.prefecture,
   j.author_id AS "postedBy", j.expires_at AS "expiresAt", j.created_at AS "createdAt",
   ${JOB_STATUS_SQL} AS status`;
 
+/** With the kind filter as `$4`, this is the expression of that kind's search index. */
+const SEARCH_VECTOR_SQL = 'CASE WHEN $4::text IS NULL OR j.kind = $4 THEN j.search_vector END';
+
 /** In the order of `toJobValues`. */
 const INPUT_COLUMNS_SQL = `kind, title, employer, prefecture, workplace, description,
   employment_type, japanese_level, hourly_wage_jpy, monthly_salary_jpy, contact, expires_at,
@@ -65,7 +68,7 @@ export async function listJobs({ database, clock, viewer }: ViewerContext, query
               AND ($5::text IS NULL OR j.prefecture = $5)
               AND ($6::text IS NULL OR j.employment_type = $6)
               AND ($7::integer IS NULL OR j.hourly_wage_jpy >= $7)
-              AND ($8::tsquery IS NULL OR j.search_vector @@ $8)`,
+              AND ($8::tsquery IS NULL OR ${SEARCH_VECTOR_SQL} @@ $8)`,
       values: [
         viewer?.id,
         clock.now(),
