@@ -26,7 +26,7 @@ export const jobs = defineTranslations({
     newJob: 'Đăng tin',
     editJob: 'Sửa tin tuyển dụng',
     publish: 'Đăng tin tuyển dụng',
-    noLevel: 'Không yêu cầu',
+    noLevel: 'Không cần',
     fields: {
       kind: 'Loại tin',
       title: 'Tiêu đề',

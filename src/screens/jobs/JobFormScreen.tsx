@@ -24,16 +24,12 @@ export function JobFormScreen({ route }: StaticScreenProps<JobFormParams>) {
   const form = useJobForm(route.params);
   const isEdit = route.params.job !== undefined;
 
-  // Either wage resolves `wage_required`, which shows on the hourly wage.
-  function changeMonthlySalary(monthlySalaryJpy: string) {
-    form.setValues({ monthlySalaryJpy, hourlyWageJpy: form.values.hourlyWageJpy });
-  }
-
   return (
     <Screen title={t(isEdit ? 'jobs.editJob' : 'jobs.newJob')}>
       <FormBody form={form} submitLabel={t(isEdit ? 'common.saveChanges' : 'jobs.publish')}>
         <ChoiceField
           {...form.getField('kind')}
+          onChange={form.changeKind}
           label={t('jobs.fields.kind')}
           options={kindOptions}
         />
@@ -66,7 +62,7 @@ export function JobFormScreen({ route }: StaticScreenProps<JobFormParams>) {
         />
         <YenField
           {...form.getField('monthlySalaryJpy')}
-          onChange={changeMonthlySalary}
+          onChange={form.changeMonthlySalary}
           label={t('jobs.fields.monthlySalaryJpy')}
         />
         <ChoiceField

@@ -13,6 +13,8 @@ export type JobFormParams = {
   kind?: Schemas['JobKind'];
 };
 
+const USUAL_EMPLOYMENT_TYPES = { japanese: 'full_time', baito: 'part_time' } as const;
+
 function createInitialValues({ job, kind = 'japanese' }: JobFormParams) {
   return {
     kind: job?.kind ?? kind,
@@ -21,7 +23,7 @@ function createInitialValues({ job, kind = 'japanese' }: JobFormParams) {
     description: job?.description ?? '',
     prefecture: job?.region ?? null,
     workplace: job?.workplace ?? '',
-    employmentType: job?.employmentType ?? (kind === 'baito' ? 'part_time' : 'full_time'),
+    employmentType: job?.employmentType ?? USUAL_EMPLOYMENT_TYPES[kind],
     japaneseLevel: job?.japaneseLevel ?? null,
     hourlyWageJpy: String(job?.hourlyWageJpy ?? ''),
     monthlySalaryJpy: String(job?.monthlySalaryJpy ?? ''),
@@ -34,7 +36,7 @@ export function useJobForm(params: JobFormParams) {
   const { job } = params;
   const leaveForm = useLeaveForm();
   const [saveJob] = useSaveJobMutation();
-  return useForm({
+  const form = useForm({
     draftKey: `job:${job?.id ?? 'new'}`,
     initialValues: createInitialValues(params),
     rules: fieldRules.createJob,
@@ -54,4 +56,17 @@ export function useJobForm(params: JobFormParams) {
       leaveForm(job ? undefined : { screen: 'Job', id });
     },
   });
+
+  /** The employment type follows the kind, unless the author chose an unusual one. */
+  function changeKind(kind: Schemas['JobKind']) {
+    const isUsualType = form.values.employmentType === USUAL_EMPLOYMENT_TYPES[form.values.kind];
+    form.setValues(isUsualType ? { kind, employmentType: USUAL_EMPLOYMENT_TYPES[kind] } : { kind });
+  }
+
+  /** Also clears the hourly wage's error, since either wage resolves `wage_required`. */
+  function changeMonthlySalary(monthlySalaryJpy: string) {
+    form.setValues({ monthlySalaryJpy, hourlyWageJpy: form.values.hourlyWageJpy });
+  }
+
+  return { ...form, changeKind, changeMonthlySalary };
 }
