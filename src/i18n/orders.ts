@@ -22,8 +22,6 @@ export const orders = defineTranslations({
     newOrder: 'Thêm đơn hàng',
     editOrder: 'Sửa đơn hàng',
     publish: 'Đăng đơn hàng',
-    deletionTitle: 'Xóa đơn hàng này?',
-    deletionMessage: 'Đơn hàng sẽ mất cả trong mục Đã lưu của thành viên và không thể khôi phục.',
     searchCompany: 'Tìm theo tên công ty',
     noCompanyHint: 'Nếu công ty chưa có, hãy thêm ở mục Địa điểm với loại Công ty XKLĐ.',
     fields: {
@@ -49,14 +47,14 @@ export const orders = defineTranslations({
     search: '職種・都道府県で検索',
     empty: '募集中の案件はありません',
     emptyHint:
-      '運営が追加するとここに表示されます。送り出し機関のレビューは「スポット」でご覧いただけます。',
+      '運営が追加するとここに表示されます。送り出し機関の口コミは「スポット」でご覧いただけます。',
     minSalary: '月給の下限',
     salaryFrom: '月給{{amount}}以上',
     openings: '{{total}}名募集',
     until: '{{date}}まで',
     years: '{{years}}年',
     months: '{{months}}か月',
-    openCompany: 'レビューと連絡先を見る',
+    openCompany: '口コミと連絡先を見る',
     feeAdvice:
       '費用は契約書をよく読んでから、認可を受けた機関にのみ支払いましょう。領収書は必ず保管してください。',
     companyOrders: '募集中の案件',
@@ -65,8 +63,6 @@ export const orders = defineTranslations({
     newOrder: '案件を追加',
     editOrder: '案件を編集',
     publish: '公開する',
-    deletionTitle: 'この案件を削除しますか？',
-    deletionMessage: 'メンバーの保存リストからも消え、元に戻せません。',
     searchCompany: '機関名で検索',
     noCompanyHint: '未登録の場合は、「スポット」で送り出し機関として追加してください。',
     fields: {

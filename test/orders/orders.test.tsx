@@ -63,6 +63,16 @@ it('lets a moderator add an order with a company found by search', async () => {
   expect(screen.getByText('4,0')).toBeVisible();
 });
 
+it("links to the company's reviews and its open orders", async () => {
+  await createOrder(server, moderator, { placeId, field: 'Hộ lý' });
+  await createOrder(server, moderator, { placeId, field: 'Giàn giáo', deadline: '2020-01-01' });
+  const app = await openOrder();
+  await pressButton(app, new RegExp(COMPANY_NAME));
+  expect(await screen.findByText('Thu phí rõ ràng')).toBeVisible();
+  expect(await screen.findByText('Hộ lý')).toBeVisible();
+  expect(screen.queryByText('Giàn giáo')).toBeNull();
+});
+
 it('filters by field', async () => {
   await createOrder(server, moderator);
   await createOrder(server, moderator, { field: 'Hộ lý' });
@@ -94,7 +104,7 @@ it('lets a moderator close an order', async () => {
 it('returns to the list after a moderator deletes an order', async () => {
   const app = await openOrder(moderator);
   await chooseMenuAction(app, app.t('common.delete'));
-  await screen.findByText(app.t('orders.deletionTitle'));
+  await screen.findByText(app.t('content.deletion.title'));
   await pressButton(app, app.t('common.delete'));
   expect(await screen.findByText(app.t('orders.empty'))).toBeVisible();
 });

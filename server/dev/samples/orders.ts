@@ -99,8 +99,9 @@ export async function seedOrders(context: SampleContext): Promise<void> {
     `SELECT id FROM places WHERE category = 'labour_export' ORDER BY rating_count DESC, name`,
   );
   for (const { daysLeft, companyIndex, ...order } of SAMPLE_ORDERS) {
-    await insertOrder(context.database, randomUUID(), {
+    await insertOrder(context.database, {
       ...order,
+      id: randomUUID(),
       deadline: getRelativeDate(context, daysLeft),
       placeId: companyIndex === undefined ? null : companies[companyIndex]?.id,
     });

@@ -4,22 +4,31 @@ import { queryOptionalRow, queryRows } from '../../database/query.js';
 import { requireFound, ValidationError } from '../../http/errors.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
 import { buildSearchQuery, buildSearchVector } from '../../text/textSearch.js';
+import type { ContentType } from '../content/contentType.js';
 import { addRegion, buildVacancySql, getPrefecture, type VacancyStatus } from '../jobs/vacancy.js';
 import { buildIsSavedSql } from '../saved/queries.js';
 import type { Order, OrderInput, OrderQuery } from './schemas.js';
 
 type OrderRow = Omit<Order, 'region'>;
+type OrderValues = OrderInput & Pick<Order, 'id'>;
 
 export const MAX_FIELD_COUNT = 100;
 
 const vacancySql = buildVacancySql('o', 'VN');
 
-export const ORDER_STATUS_SQL = vacancySql.status;
+export const orderContentType: ContentType = {
+  type: 'order',
+  table: 'labour_orders',
+  summarySql: `
+    SELECT o.id, NULL::uuid AS "authorId", o.field AS title, o.requirements AS body,
+      o.created_at AS "createdAt", ${vacancySql.status} AS status, true AS "isVisible"
+    FROM labour_orders o`,
+};
 
 const ORDERS_SQL = `
   SELECT o.id, o.field, o.prefecture, o.openings, o.salary_jpy AS "salaryJpy", o.deadline,
     o.requirements, o.contract_months AS "contractMonths", o.total_fee_vnd AS "totalFeeVnd",
-    o.created_at AS "createdAt", ${ORDER_STATUS_SQL} AS status,
+    o.created_at AS "createdAt", ${vacancySql.status} AS status,
     ${buildIsSavedSql('o.id')} AS "isSaved",
     (
       SELECT json_build_object(
@@ -111,43 +120,27 @@ async function lockCompany(transaction: Queryable, { placeId }: OrderInput): Pro
   if (!company) throw new ValidationError({ placeId: 'invalid_company' });
 }
 
-/** Runs a write on one order and returns the order's field. Throws 404 without that order. */
-async function writeOrder(transaction: Queryable, sql: string, values: unknown[]) {
-  const row = await queryOptionalRow<Pick<Order, 'field'>>(
-    transaction,
-    `${sql} RETURNING field`,
-    values,
-  );
-  return requireFound(row, 'order');
-}
-
-export async function insertOrder(transaction: Queryable, id: string, order: OrderInput) {
+export async function insertOrder(transaction: Queryable, order: OrderValues): Promise<void> {
   await lockCompany(transaction, order);
-  return writeOrder(
-    transaction,
+  await transaction.query(
     `INSERT INTO labour_orders (id, ${INPUT_COLUMNS_SQL})
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
-    [id, ...toOrderValues(order)],
+    [order.id, ...toOrderValues(order)],
   );
 }
 
-export async function updateOrder(transaction: Queryable, id: string, order: OrderInput) {
+export async function updateOrder(transaction: Queryable, order: OrderValues): Promise<void> {
   await lockCompany(transaction, order);
-  return writeOrder(
-    transaction,
+  await transaction.query(
     `UPDATE labour_orders SET (${INPUT_COLUMNS_SQL}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
      WHERE id = $1`,
-    [id, ...toOrderValues(order)],
+    [order.id, ...toOrderValues(order)],
   );
 }
 
-export function updateOrderStatus(transaction: Queryable, id: string, status: VacancyStatus) {
-  return writeOrder(transaction, 'UPDATE labour_orders SET closed = $2 WHERE id = $1', [
+export async function updateOrderStatus(database: Queryable, id: string, status: VacancyStatus) {
+  await database.query('UPDATE labour_orders SET closed = $2 WHERE id = $1', [
     id,
     status === 'closed',
   ]);
-}
-
-export function deleteOrder(transaction: Queryable, id: string) {
-  return writeOrder(transaction, 'DELETE FROM labour_orders WHERE id = $1', [id]);
 }
