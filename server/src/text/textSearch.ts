@@ -6,6 +6,7 @@
  * Japanese has no spaces, so it is indexed as overlapping character pairs and matches anywhere.
  * Other text matches by whole words, in any order, and by a prefix of the query's last word.
  */
+import { convertKatakanaToHiragana } from './convertKatakanaToHiragana.js';
 import { normalizeSearchText } from './normalizeSearchText.js';
 import { createLineSchema } from './textSchema.js';
 
@@ -15,19 +16,12 @@ const WORD = String.raw`(?:(?!${JAPANESE})[\p{L}\p{N}]){1,64}`;
 const SYMBOL = String.raw`[\p{S}%_#&@]`;
 const SEGMENT = new RegExp(`${JAPANESE}+|${WORD}|${SYMBOL}`, 'gu');
 const TERM = new RegExp(`(?:${SEGMENT.source})+`, 'gu');
-const KATAKANA_OFFSET = 0x60;
 
 export const searchQuerySchema = createLineSchema({ min: 0, max: 100 }).optional();
 
-function convertToHiragana(text: string): string {
-  return text.replace(/[ァ-ヶ]/g, (kana) =>
-    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET),
-  );
-}
-
 /** Splits at white space and punctuation. */
 function splitTerms(text: string): string[] {
-  return convertToHiragana(normalizeSearchText(text)).match(TERM) ?? [];
+  return convertKatakanaToHiragana(normalizeSearchText(text)).match(TERM) ?? [];
 }
 
 /** `n2合格` gives `n2`, `合格` and `格`. Tokens hold no quote or backslash, so need no escaping. */

@@ -119,6 +119,15 @@ test('a decision notifies the author', async () => {
   ]);
 });
 
+test("a decision's notification has the corrected word as its parent", async () => {
+  const correction = await suggestMeaning('猫', 'miu');
+
+  await decideCorrection(correction, 'reject');
+
+  const [{ target }] = (await author.api.get('/me/notifications')).body.items;
+  expect(target.parent).toEqual({ type: 'word', id: correction.entry.id });
+});
+
 test('a decision is in the action log', async () => {
   await decideCorrection(await suggestMeaning('猫', 'miu'), 'reject');
 

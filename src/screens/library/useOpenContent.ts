@@ -12,6 +12,7 @@ const SCREENS = {
   place: 'Place',
   shop: 'Shop',
   video: 'Video',
+  word: 'Word',
 } as const;
 
 function hasOwnScreen(type: string): type is keyof typeof SCREENS {

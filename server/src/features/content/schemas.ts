@@ -18,7 +18,9 @@ export const savableTypeSchema = targetTypeSchema
   .extract(['thread', 'job', 'shop', 'listing', 'place', 'order', 'news', 'video'])
   .meta({ id: 'SavableType' });
 
-const parentTypeSchema = z.enum(['thread', 'place', 'conversation']).meta({ id: 'ParentType' });
+const parentTypeSchema = z
+  .enum(['thread', 'place', 'conversation', 'word'])
+  .meta({ id: 'ParentType' });
 
 export const contentSummarySchema = z
   .object({
@@ -32,9 +34,9 @@ export const contentSummarySchema = z
       .meta({ id: 'ContentStatus' }),
     createdAt: timestampSchema,
     parent: z
-      .object({ type: parentTypeSchema, id: idSchema })
+      .object({ type: parentTypeSchema, id: z.string() })
       .nullable()
-      .meta({ description: 'What to open for a reply, review or message' }),
+      .meta({ description: 'What to open for a reply, review, message or correction' }),
   })
   .meta({ id: 'ContentSummary', description: 'One row for content of any type' });
 

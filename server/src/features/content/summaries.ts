@@ -39,7 +39,7 @@ export function buildSummariesSql(
       SELECT '${type}' AS "targetType", id AS "targetId", "authorId"::uuid, status::text,
         title COLLATE "default" AS title, body COLLATE "default" AS body, "createdAt", "isVisible",
         ${parentType ? `'${parentType}'` : 'NULL'} AS "parentType",
-        ${parentType ? '"parentId"' : 'NULL::uuid'} AS "parentId",
+        ${parentType ? '"parentId"::text COLLATE "default"' : 'NULL'} AS "parentId",
         ${buildMediaIdsSql('content.id')} AS "mediaIds", ${hasPrivateImages} AS "hasPrivateImages"
       FROM (${summarySql}) content WHERE ${buildCondition(type)}`,
   );

@@ -19,10 +19,11 @@ const CORRECTIONS_SQL = `
 export const correctionContentType: ContentType = {
   type: 'correction',
   table: 'dictionary_corrections',
+  parentType: 'word',
   summarySql: `
     SELECT correction.id, author_id AS "authorId", entry.summary->>'word' AS title,
       array_to_string(meanings, '; ') AS body, 'visible' AS status, created_at AS "createdAt",
-      author_id = $1 AS "isVisible"
+      entry_id AS "parentId", author_id = $1 AS "isVisible"
     ${FROM_SQL}`,
 };
 

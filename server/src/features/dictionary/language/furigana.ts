@@ -1,4 +1,4 @@
-import { convertKatakanaToHiragana } from './japaneseText.js';
+import { convertKatakanaToHiragana } from '../../../text/convertKatakanaToHiragana.js';
 
 export interface FuriganaSegment {
   text: string;

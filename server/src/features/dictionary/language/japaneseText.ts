@@ -1,17 +1,11 @@
-const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
+import { convertKatakanaToHiragana } from '../../../text/convertKatakanaToHiragana.js';
+
 const KANJI_PATTERN = /(?![々〆〇])\p{Script=Han}/gu;
 
 export const listKanji = (text: string): string[] => text.match(KANJI_PATTERN) ?? [];
 
 export const hasJapaneseScript = (text: string): boolean =>
   /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u.test(text);
-
-/** Unlike wanakana's conversion, keeps ー and Latin letters as they are. */
-export function convertKatakanaToHiragana(text: string): string {
-  return text.replace(/[ァ-ヶ]/g, (kana) =>
-    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),
-  );
-}
 
 /** EDICT spells Latin letters and digits in full width (Ｔシャツ); people write Tシャツ. */
 export function toDisplaySpelling(text: string): string {

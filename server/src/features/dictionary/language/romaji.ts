@@ -1,6 +1,6 @@
 import { toHiragana, toRomaji } from 'wanakana';
+import { convertKatakanaToHiragana } from '../../../text/convertKatakanaToHiragana.js';
 import type { FuriganaSegment } from './furigana.js';
-import { convertKatakanaToHiragana } from './japaneseText.js';
 
 const VOWELS = ['a', 'i', 'u', 'e', 'o'];
 const PARTICLE_SPELLINGS: Record<string, string> = { wa: 'ha', o: 'wo', e: 'he' };
