@@ -33,13 +33,14 @@ const pasteCsv = (screen: string, rows: string[], expectedKey: string) =>
     await waitForText(context, context.t(expectedKey));
   };
 
-const reopenOffline = (open: Scenario['run']) => async (context: ScenarioContext) => {
-  await open(context);
-  await context.page.waitForLoadState('networkidle');
-  await context.network.dropRequests(HOME_PATHS);
-  await context.page.reload();
-  await open(context);
-};
+const reopenOffline =
+  (open: Scenario['run'], loadedKey: string) => async (context: ScenarioContext) => {
+    await open(context);
+    await waitForText(context, context.t(loadedKey));
+    await context.network.dropRequests(HOME_PATHS);
+    await context.page.reload();
+    await open(context);
+  };
 
 async function stubOutdatedRates({ server, network }: ScenarioContext) {
   const { items } = await callApi<{ items: { buyVnd: number; unit: string }[] }>(
@@ -79,7 +80,7 @@ const rateScenarios: Scenario[] = [
   { name: 'rates-empty', prepare: stubNoRates, run: openRates },
   { name: 'rates-loading', prepare: stallRequests, run: openRates },
   { name: 'rates-error', prepare: failRequests, run: openRates },
-  { name: 'rates-offline', run: reopenOffline(openRates) },
+  { name: 'rates-offline', run: reopenOffline(openRates, 'rates.buy') },
   { name: 'rate', run: openRate('JPY') },
   { name: 'rate-gold', account: 'moderator', run: openRate('GOLD_SJC') },
 ];
@@ -89,7 +90,11 @@ const weatherScenarios: Scenario[] = [
   { name: 'weather-no-cities', run: openWeather },
   { name: 'weather-loading', account: 'member', prepare: stallRequests, run: openWeather },
   { name: 'weather-error', account: 'member', prepare: failRequests, run: openWeather },
-  { name: 'weather-offline', account: 'member', run: reopenOffline(openWeather) },
+  {
+    name: 'weather-offline',
+    account: 'member',
+    run: reopenOffline(openWeather, 'weather.absence.noData'),
+  },
   {
     name: 'weather-no-forecast',
     account: 'member',

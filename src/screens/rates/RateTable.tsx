@@ -10,7 +10,7 @@ import { useFormatPrice } from './useFormatPrice';
 
 type Rate = Schemas['Rate'];
 
-const PRICE_COLUMN = 'min-w-[92px] items-end';
+const PRICE_COLUMN = 'min-w-[100px] items-end';
 
 function RateRow({ rate }: { rate: Rate }) {
   const { t } = useTranslation();

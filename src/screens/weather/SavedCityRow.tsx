@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import type { CityChange } from '../../api/weatherCities';
 import { ActionMenuButton, type MenuAction } from '../../components/sheets/ActionMenuButton';
-import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { TodaySummary } from './TodaySummary';
 
@@ -31,13 +30,8 @@ export function SavedCityRow({ city, isHome, onSelect, onChange }: SavedCityRowP
   };
   return (
     <View className="mx-4 flex-row items-center border-b border-border">
-      <Touchable onPress={() => onSelect()} className="flex-1 gap-1 py-2.5">
-        <TodaySummary city={city} isCompact />
-        {isHome && (
-          <View className="flex-row pl-10">
-            <Tag label={t('weather.isHome')} tone="brand" />
-          </View>
-        )}
+      <Touchable onPress={() => onSelect()} className="flex-1 py-2.5">
+        <TodaySummary city={city} tagLabel={isHome ? t('weather.isHome') : undefined} isCompact />
       </Touchable>
       <View className="-mr-2.5">
         <ActionMenuButton

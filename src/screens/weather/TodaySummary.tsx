@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Icon } from '../../components/Icon';
+import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { getLocalName } from '../../lib/getLocalName';
 import { useLanguage } from '../../store/hooks';
@@ -15,15 +16,21 @@ interface SummaryRowProps {
   icon: ReactNode;
   title: string;
   caption: string;
+  tagLabel?: string;
   children?: ReactNode;
 }
 
-export function SummaryRow({ icon, title, caption, children }: SummaryRowProps) {
+export function SummaryRow({ icon, title, caption, tagLabel, children }: SummaryRowProps) {
   return (
     <View className="flex-row items-center gap-3">
       {icon}
       <View className="flex-1">
-        <Text variant="rowTitle">{title}</Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="rowTitle" className="shrink">
+            {title}
+          </Text>
+          {tagLabel !== undefined && <Tag label={tagLabel} tone="brand" />}
+        </View>
         <Text variant="caption" color="tertiary">
           {caption}
         </Text>
@@ -33,14 +40,14 @@ export function SummaryRow({ icon, title, caption, children }: SummaryRowProps) 
   );
 }
 
-interface TodaySummaryProps {
+interface TodaySummaryProps extends Pick<SummaryRowProps, 'tagLabel'> {
   city: Schemas['City'];
   /** For a row of a list: smaller, and without the chance of rain. */
   isCompact?: boolean;
 }
 
 /** A city's name with today's forecast, or with the reason that there is none. */
-export function TodaySummary({ city, isCompact = false }: TodaySummaryProps) {
+export function TodaySummary({ city, tagLabel, isCompact = false }: TodaySummaryProps) {
   const { t } = useTranslation();
   const { describeDay, formatTemperature } = useWeatherText();
   const { today, absenceReason } = useForecast(city.id);
@@ -52,6 +59,7 @@ export function TodaySummary({ city, isCompact = false }: TodaySummaryProps) {
       <SummaryRow
         icon={<Icon source={CloudOff} size={iconSize} color="tertiary" />}
         title={title}
+        tagLabel={tagLabel}
         caption={t(`weather.absence.${absenceReason}`)}
       />
     );
@@ -60,6 +68,7 @@ export function TodaySummary({ city, isCompact = false }: TodaySummaryProps) {
     <SummaryRow
       icon={<ConditionIcon condition={today.condition} size={iconSize} />}
       title={title}
+      tagLabel={tagLabel}
       caption={describeDay(isCompact ? { ...today, rainChance: null } : today)}
     >
       <View className="flex-row items-center gap-1.5">

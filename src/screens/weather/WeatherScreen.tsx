@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { EmptyState } from '../../components/states/EmptyState';
 import { PendingState } from '../../components/states/QueryView';
+import { RowsSkeleton } from '../../components/states/Skeleton';
 import { usePullToRefresh } from '../../components/states/usePullToRefresh';
 import { useAppDispatch, useCurrentUser } from '../../store/hooks';
 import { CityForecast } from './CityForecast';
@@ -61,7 +62,7 @@ export function WeatherScreen() {
         refreshControl={refreshControl}
         contentContainerStyle={{ paddingBottom: 32 }}
       >
-        {!cities && <PendingState query={query} />}
+        {!cities && <PendingState query={query} skeleton={<RowsSkeleton thumbnailSize={40} />} />}
         {cities?.length === 0 && (
           <EmptyState
             icon={CloudSun}
