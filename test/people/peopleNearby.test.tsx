@@ -56,7 +56,7 @@ it('stores a rounded position after consent, and erases it on opting out', async
 it('finds a member by city without location, and opens the profile', async () => {
   const app = await openPeopleNearby();
   await pressButton(app, app.t('people.chooseCity'));
-  await pressButton(app, /^Osaka ?Osaka/);
+  await pressButton(app, 'Osaka');
   await waitFor(() => expect(screen.queryByText('Quốc Bảo')).toBeNull());
   await pressButton(app, /Thùy Linh/);
   expect(await screen.findByRole('button', { name: app.t('members.message') })).toBeVisible();

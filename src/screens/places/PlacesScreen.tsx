@@ -44,8 +44,9 @@ export function PlacesScreen() {
   const deviceCountry = position && (position.lng > DIVIDING_LONGITUDE ? 'JP' : 'VN');
   const country = chosenCountry ?? deviceCountry ?? user?.country ?? 'VN';
   const otherCountry = country === 'VN' ? 'JP' : 'VN';
+  const listKey = ['places', country, category, position ? 'distance' : 'name'];
   const query = usePagedQuery(
-    q ? null : ['places', country, category],
+    q ? null : listKey,
     useListPlacesInfiniteQuery({ country, category, q, ...position }),
   );
   const isModerator = user?.role === 'moderator';
@@ -118,7 +119,7 @@ export function PlacesScreen() {
       />
       <PagedList
         // A new filter or order starts at the first row.
-        key={[country, category, q, position !== undefined].join()}
+        key={[...listKey, q].join()}
         query={query}
         header={header}
         getKey={(place) => place.id}
