@@ -1,0 +1,141 @@
+import type { Config } from '../../config.js';
+import type { ViewerContext } from '../../context.js';
+import type { Queryable } from '../../database/pool.js';
+import { queryOptionalRow } from '../../database/query.js';
+import { requireFound } from '../../http/errors.js';
+import { mapPage, queryPage } from '../../http/pagination.js';
+import { buildSearchQuery } from '../../text/textSearch.js';
+import { findCity } from '../cities/cityList.js';
+import { buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
+import { attachMedia, buildMediaIdsSql } from '../media/attachments.js';
+import { buildMediaUrl, buildThumbnailUrl } from '../media/urls.js';
+import { buildIsSavedSql } from '../saved/queries.js';
+import { buildAuthorSql, toAuthor, type AuthorRow } from '../users/author.js';
+import { buildPriceFilter, normalizePrices } from './prices.js';
+import type { Listing, ListingInput, ListingQuery, ListingSummary, SaleStatus } from './schemas.js';
+import { buildMarketSearchVector } from './searchVector.js';
+import { getShop } from './shopQueries.js';
+
+interface SummaryRow extends Omit<ListingSummary, 'city' | 'photoUrls' | 'thumbnailUrl'> {
+  cityId: string;
+  mediaIds: string[];
+}
+
+interface ListingRow extends SummaryRow, Pick<Listing, 'description' | 'editedAt' | 'isSaved'> {
+  seller: AuthorRow;
+}
+
+type ListingValues = ListingInput & Pick<Listing, 'id' | 'sellerId'>;
+
+/** For `FROM`, as `l`. Every read uses it, so that a hidden shop hides its items everywhere. */
+export const LISTINGS_SQL = `(
+  SELECT id, author_id, shop_id, kind, title, description, city_id, price_jpy, price_vnd, status,
+    search_vector, created_at, edited_at, hidden OR shop_hidden AS hidden
+  FROM listings
+) l`;
+
+export const LISTING_STATUS_SQL = buildStatusSql('l', 'l.status');
+
+// pg returns a bigint as text; a float8 holds every allowed price exactly.
+const SUMMARY_COLUMNS_SQL = `l.id, l.kind, l.shop_id AS "shopId", l.author_id AS "sellerId",
+  l.title, l.city_id AS "cityId", l.price_jpy AS "priceJpy", l.price_vnd::float8 AS "priceVnd",
+  l.created_at AS "createdAt", ${LISTING_STATUS_SQL} AS status,
+  ${buildMediaIdsSql('l.id')} AS "mediaIds"`;
+
+function toListingSummary(config: Config, { cityId, mediaIds, ...row }: SummaryRow) {
+  return {
+    ...row,
+    city: findCity(cityId),
+    photoUrls: mediaIds.map((id) => buildMediaUrl(config, id)),
+    thumbnailUrl: buildThumbnailUrl(config, mediaIds[0]),
+  };
+}
+
+export async function listListings(context: ViewerContext, query: ListingQuery) {
+  const { database, config, viewer } = context;
+  const { kind, status, shopId, cityId, q } = query;
+  const values = [viewer?.id, kind, status, shopId, cityId, buildSearchQuery(q)];
+  const priceFilter = await buildPriceFilter(database, query, values.length + 1);
+  const page = await queryPage<SummaryRow>(
+    database,
+    {
+      sql: `SELECT ${SUMMARY_COLUMNS_SQL} FROM ${LISTINGS_SQL}
+            WHERE ${buildVisibilitySql('l')} AND ${priceFilter.sql}
+              AND ($2::text IS NULL OR l.kind = $2)
+              AND CASE WHEN $3::text IS NULL THEN l.status <> 'closed' ELSE l.status = $3 END
+              AND ($4::uuid IS NULL OR l.shop_id = $4)
+              AND ($5::text IS NULL OR l.city_id = $5)
+              AND ($6::tsquery IS NULL OR l.search_vector @@ $6)`,
+      values: [...values, ...priceFilter.values],
+      orderBy: ['createdAt', 'id'],
+      direction: 'DESC',
+    },
+    query,
+  );
+  return mapPage(page, (row) => toListingSummary(config, row));
+}
+
+export async function getListing(context: ViewerContext, id: string): Promise<Listing> {
+  const row = await queryOptionalRow<ListingRow>(
+    context.database,
+    `SELECT ${SUMMARY_COLUMNS_SQL}, l.description, l.edited_at AS "editedAt",
+       ${buildAuthorSql('l.author_id')} AS seller, ${buildIsSavedSql('l.id')} AS "isSaved"
+     FROM ${LISTINGS_SQL} WHERE ${buildVisibilitySql('l')} AND l.id = $2`,
+    [context.viewer?.id, id],
+  );
+  const { description, editedAt, seller, isSaved, ...summary } = requireFound(row, 'listing');
+  return {
+    ...toListingSummary(context.config, summary),
+    description,
+    editedAt,
+    isSaved,
+    seller: toAuthor(context.config, seller),
+    shop: summary.shopId === null ? null : await getShop(context, summary.shopId),
+  };
+}
+
+function toColumnValues(listing: ListingValues) {
+  const { id, title, description, cityId } = listing;
+  const { priceJpy, priceVnd } = normalizePrices(listing);
+  const searchVector = buildMarketSearchVector(cityId, title, description);
+  return [id, title, description, cityId, priceJpy, priceVnd, searchVector];
+}
+
+function attachPhotos(transaction: Queryable, { id, sellerId, photoUrls }: ListingValues) {
+  return attachMedia(transaction, {
+    targetId: id,
+    ownerId: sellerId,
+    purpose: 'post',
+    urls: photoUrls,
+    field: 'photoUrls',
+  });
+}
+
+/** For an item, the caller locks the shop's row first. */
+export async function insertListing(transaction: Queryable, listing: ListingValues) {
+  await transaction.query(
+    `INSERT INTO listings (id, title, description, city_id, price_jpy, price_vnd, search_vector,
+       author_id, shop_id, shop_hidden)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, EXISTS (SELECT FROM shops WHERE id = $9 AND hidden))`,
+    [...toColumnValues(listing), listing.sellerId, listing.shopId],
+  );
+  await attachPhotos(transaction, listing);
+}
+
+export async function updateListing(transaction: Queryable, listing: ListingValues) {
+  await transaction.query(
+    `UPDATE listings SET title = $2, description = $3, city_id = $4, price_jpy = $5,
+       price_vnd = $6, search_vector = $7, edited_at = now()
+     WHERE id = $1`,
+    toColumnValues(listing),
+  );
+  await attachPhotos(transaction, listing);
+}
+
+export async function updateListingStatus(database: Queryable, id: string, status: SaleStatus) {
+  await database.query('UPDATE listings SET status = $2 WHERE id = $1', [id, status]);
+}
+
+export async function closeListingsOfUser(database: Queryable, userId: string): Promise<void> {
+  await database.query("UPDATE listings SET status = 'closed' WHERE author_id = $1", [userId]);
+}
