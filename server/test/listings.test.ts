@@ -138,6 +138,9 @@ test("a deleted account's listing closes, stays readable and leaves the list", a
   const member = await createMember();
   const listing = await createListing(member);
   await member.api.delete('/me').expect(204);
-  expect(await getListing(listing)).toMatchObject({ status: 'closed', seller: { isDeleted: true } });
+  expect(await getListing(listing)).toMatchObject({
+    status: 'closed',
+    seller: { isDeleted: true },
+  });
   expect(await listAllIds(guest, '/listings')).toEqual([]);
 });

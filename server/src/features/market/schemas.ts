@@ -116,7 +116,9 @@ export const listingInputSchema = z
     photoUrls: z.array(mediaUrlSchema).max(MAX_PHOTO_COUNT).default([]),
     shopId: idSchema
       .nullish()
-      .meta({ description: "Makes a new listing an item of the viewer's shop; an edit ignores it" }),
+      .meta({
+        description: "Makes a new listing an item of the viewer's shop; an edit ignores it",
+      }),
   })
   .refine((listing) => (listing.priceJpy ?? listing.priceVnd ?? null) !== null, {
     path: ['priceJpy'],

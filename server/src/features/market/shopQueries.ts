@@ -73,7 +73,13 @@ function toColumnValues({ id, name, description, cityId }: ShopValues) {
 
 function attachShopCover(transaction: Queryable, { id, ownerId, coverUrl }: ShopValues) {
   const urls = coverUrl ? [coverUrl] : [];
-  return attachMedia(transaction, { targetId: id, ownerId, purpose: 'post', urls, field: 'coverUrl' });
+  return attachMedia(transaction, {
+    targetId: id,
+    ownerId,
+    purpose: 'post',
+    urls,
+    field: 'coverUrl',
+  });
 }
 
 export async function insertShop(transaction: Queryable, shop: ShopValues): Promise<void> {

@@ -1,6 +1,0 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import { Screen } from '../../components/Screen';
-
-export function ListingScreen({ route }: StaticScreenProps<{ id: string }>) {
-  return <Screen title={route.params?.id}>{null}</Screen>;
-}

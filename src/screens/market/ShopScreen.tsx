@@ -1,6 +1,0 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import { Screen } from '../../components/Screen';
-
-export function ShopScreen({ route }: StaticScreenProps<{ id: string }>) {
-  return <Screen title={route.params?.id}>{null}</Screen>;
-}
