@@ -126,7 +126,7 @@ export const market = defineTranslations({
       all: 'ショップ一覧',
       search: 'ショップ名・都市で検索',
       empty: 'まだショップがありません',
-      open: 'ショップを開く',
+      open: 'ショップを開設',
       mine: 'マイショップ',
       edit: 'ショップを編集',
       owner: 'オーナー',

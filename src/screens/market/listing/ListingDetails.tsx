@@ -68,8 +68,8 @@ export function ListingDetails({ listing }: { listing: Schemas['Listing'] }) {
         </>
       )}
       <View className="gap-4 px-4 pt-4">
-        {description !== '' && <LookupText variant="prose">{description}</LookupText>}
         <Notice tone="warning" icon={ShieldAlert} message={t('market.safetyNote')} />
+        {description !== '' && <LookupText variant="prose">{description}</LookupText>}
       </View>
     </>
   );
