@@ -18,6 +18,7 @@ const placesApi = baseApi.injectEndpoints({
     savePlace: build.mutation<Schemas['Place'], SaveRequest<'createPlace'>>(
       defineContentSave('/places'),
     ),
+    deletePlace: build.mutation<void, string>(defineContentDeletion('/places')),
     listReviews: build.infiniteQuery<Schemas['ReviewPage'], string, Cursor>({
       ...defineContentList('/places'),
       query: ({ queryArg: placeId, pageParam: cursor }) => ({
@@ -39,8 +40,8 @@ const placesApi = baseApi.injectEndpoints({
 export const {
   useListPlacesInfiniteQuery,
   useGetPlaceQuery,
-
   useSavePlaceMutation,
+  useDeletePlaceMutation,
   useListReviewsInfiniteQuery,
   usePutReviewMutation,
   useDeleteReviewMutation,

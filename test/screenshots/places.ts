@@ -124,7 +124,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'form-edit',
     account: 'moderator',
-    run: createSequence(visitAgency, createClick('places.edit')),
+    run: createSequence(visitAgency, createClick('common.more'), createClick('common.edit')),
   },
   {
     name: 'form-errors',

@@ -12,6 +12,7 @@ import { createLineSchema } from './textSchema.js';
 
 const JAPANESE = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー〆]`;
 const JAPANESE_CHARACTER = new RegExp(JAPANESE, 'u');
+const JAPANESE_PAIR_AT_END = new RegExp(`${JAPANESE}{2}$`, 'u');
 const WORD = String.raw`(?:(?!${JAPANESE})[\p{L}\p{N}]){1,64}`;
 const SYMBOL = String.raw`[\p{S}%_#&@]`;
 const SEGMENT = new RegExp(`${JAPANESE}+|${WORD}|${SYMBOL}`, 'gu');
@@ -40,14 +41,20 @@ export function buildSearchVector(...texts: (string | null | undefined)[]): stri
     .join(' ');
 }
 
+function joinTokens(tokens: string[]): string {
+  return tokens.map((token) => `'${token}'`).join(' <-> ');
+}
+
 /** Returns null for a blank query, which filters nothing. Punctuation alone matches nothing. */
 export function buildSearchQuery(query: string | undefined): string | null {
   if (!query) return null;
   const terms = splitTerms(query);
   const phrases = terms.map((term, index) => {
     const tokens = tokenizeTerm(term);
+    // In 新宿, the pair implies the last token 宿, whose prefix scan reads far more index entries.
+    if (JAPANESE_PAIR_AT_END.test(term)) return joinTokens(tokens.slice(0, -1));
     const isPrefix = index === terms.length - 1 || JAPANESE_CHARACTER.test(tokens.at(-1) ?? '');
-    return tokens.map((token) => `'${token}'`).join(' <-> ') + (isPrefix ? ':*' : '');
+    return joinTokens(tokens) + (isPrefix ? ':*' : '');
   });
   return phrases.join(' & ');
 }

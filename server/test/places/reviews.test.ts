@@ -119,3 +119,9 @@ test('My posts lists a review under its place', async () => {
     { title: place.name, excerpt: '★★★★☆ Tư vấn rõ ràng', parent: { type: 'place', id: place.id } },
   ]);
 });
+
+test("deleting a place removes its reviews from their authors' posts", async () => {
+  const { place, author } = await createReviewedPlace();
+  await moderator.api.delete(`/places/${place.id}`).expect(204);
+  expect(await listAllIds(author.api, '/me/posts')).toEqual([]);
+});

@@ -1,13 +1,16 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
-import { useGetPlaceQuery, useListReviewsInfiniteQuery } from '../../api/places';
+import {
+  useDeletePlaceMutation,
+  useGetPlaceQuery,
+  useListReviewsInfiniteQuery,
+} from '../../api/places';
 import type { Schemas } from '../../api/types';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
+import { EditorialMenuButton } from '../../components/content/EditorialMenuButton';
 import { SaveButton } from '../../components/content/SaveButton';
-import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { PendingState } from '../../components/states/QueryView';
@@ -16,7 +19,6 @@ import { Text } from '../../components/Text';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useCurrentUser } from '../../store/hooks';
 import { PlaceDetails } from './PlaceDetails';
 import { ReviewRow } from './ReviewRow';
 import { useReviewSheet } from './useReviewSheet';
@@ -31,7 +33,7 @@ export function PlaceScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isModerator = useCurrentUser()?.role === 'moderator';
+  const [deletePlace] = useDeletePlaceMutation();
   const runMemberAction = useMemberAction();
   const placeQuery = useCachedQuery(['place', id], useGetPlaceQuery(id));
   const reviewQuery = usePagedQuery(['reviews', id], useListReviewsInfiniteQuery(id));
@@ -48,15 +50,11 @@ export function PlaceScreen({ route }: StaticScreenProps<{ id: string }>) {
   const writeReview = () => runMemberAction(() => openReviewSheet(place.name));
   const actions = (
     <>
-      {isModerator && (
-        <IconButton
-          icon={Pencil}
-          size={22}
-          label={t('places.edit')}
-          onPress={() => navigation.navigate('PlaceForm', { id })}
-        />
-      )}
       <SaveButton targetType="place" targetId={id} isSaved={place.isSaved} />
+      <EditorialMenuButton
+        onEdit={() => navigation.navigate('PlaceForm', { id })}
+        onDelete={() => deletePlace(id).unwrap().then(navigation.goBack)}
+      />
     </>
   );
   return (

@@ -1,29 +1,7 @@
-import type { ContentType } from '../content/contentType.js';
-import { buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
 import type { Feature } from '../feature.js';
+import { placeContentType, reviewContentType } from './contentTypes.js';
 import { placeRoutes } from './placeRoutes.js';
 import { reviewRoutes } from './reviewRoutes.js';
-
-const placeContentType: ContentType = {
-  type: 'place',
-  table: 'places',
-  summarySql: `
-    SELECT p.id, p.created_by AS "authorId", p.name COLLATE "default" AS title, p.address AS body,
-      p.created_at AS "createdAt", 'visible' AS status, true AS "isVisible"
-    FROM places p`,
-};
-
-const reviewContentType: ContentType = {
-  type: 'review',
-  table: 'reviews',
-  parentType: 'place',
-  summarySql: `
-    SELECT r.id, r.author_id AS "authorId", p.name COLLATE "default" AS title,
-      rtrim(rpad(repeat('★', r.stars), 5, '☆') || ' ' || r.text) AS body,
-      r.created_at AS "createdAt", p.id AS "parentId", ${buildStatusSql('r')} AS status,
-      ${buildVisibilitySql('r')} AS "isVisible"
-    FROM reviews r JOIN places p ON p.id = r.place_id`,
-};
 
 export const placesFeature: Feature = {
   routes: [...placeRoutes, ...reviewRoutes],

@@ -1,8 +1,7 @@
-import { runTransaction } from '../../database/transaction.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
-import { createOnce, idempotencyHeadersSchema } from '../content/idempotency.js';
-import { logModerationAction } from '../moderation/actionLog.js';
+import { defineEditorialRoutes } from '../moderation/editorialRoutes.js';
+import { placeContentType } from './contentTypes.js';
 import * as queries from './placeQueries.js';
 import { placeInputSchema, placePageSchema, placeQuerySchema, placeSchema } from './schemas.js';
 
@@ -28,53 +27,16 @@ const getPlace = defineRoute({
   handler: (context) => queries.getPlace(context, context.params.id),
 });
 
-const createPlace = defineRoute({
-  method: 'post',
+const editorialRoutes = defineEditorialRoutes({
+  name: 'Place',
   path: '/places',
-  operationId: 'createPlace',
-  summary: 'Add a place',
-  access: 'moderator',
-  headers: idempotencyHeadersSchema,
-  body: placeInputSchema,
-  status: 201,
-  response: placeSchema,
-  async handler(context) {
-    const moderatorId = context.viewer.id;
-    const placeId = await createOnce(context, async (transaction, id) => {
-      await queries.insertPlace(transaction, { ...context.body, id, createdBy: moderatorId });
-      await logModerationAction(transaction, {
-        moderatorId,
-        action: 'create',
-        targetType: 'place',
-        targetId: id,
-      });
-    });
-    return queries.getPlace(context, placeId);
-  },
+  contentType: placeContentType,
+  inputSchema: placeInputSchema,
+  resourceSchema: placeSchema,
+  insertRow: (transaction, place) =>
+    queries.insertPlace(transaction, { ...place, createdBy: place.moderatorId }),
+  updateRow: (transaction, place) => queries.updatePlace(transaction, place.id, place),
+  getResource: queries.getPlace,
 });
 
-const updatePlace = defineRoute({
-  method: 'put',
-  path: '/places/:id',
-  operationId: 'updatePlace',
-  summary: 'Edit a place',
-  access: 'moderator',
-  params: idParamsSchema,
-  body: placeInputSchema,
-  response: placeSchema,
-  async handler(context) {
-    const { database, viewer, params, body } = context;
-    await runTransaction(database, async (transaction) => {
-      await queries.updatePlace(transaction, params.id, body);
-      await logModerationAction(transaction, {
-        moderatorId: viewer.id,
-        action: 'update',
-        targetType: 'place',
-        targetId: params.id,
-      });
-    });
-    return queries.getPlace(context, params.id);
-  },
-});
-
-export const placeRoutes = [listPlaces, getPlace, createPlace, updatePlace];
+export const placeRoutes = [listPlaces, getPlace, ...editorialRoutes];

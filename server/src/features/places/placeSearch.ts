@@ -6,8 +6,6 @@ import type { PlaceInput } from './schemas.js';
 
 const CITY_RADIUS_KM = 50;
 const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}]/u;
-/** In `'新宿' <-> '宿':*` the pair implies the prefix, whose scan reads far more index entries. */
-const IMPLIED_PREFIX = /(?<=(\p{L})') <-> '\1':\*/gu;
 const LATIN_WORDS = /^[a-z]+([ '-][a-z]+)+$/;
 
 /** `とうきょう` gives `toukyou` and `tokyo`; `しんばし` gives `shinbashi` and `shimbashi`. */
@@ -38,6 +36,6 @@ export function buildPlaceSearchVector(place: PlaceInput): string {
 /** Also tries Latin words joined, since a reading has no spaces: `shin osaka` finds 新大阪. */
 export function buildPlaceSearchQuery(query = ''): string | null {
   const text = normalizeSearchText(query);
-  if (!LATIN_WORDS.test(text)) return buildSearchQuery(query)?.replace(IMPLIED_PREFIX, '') ?? null;
+  if (!LATIN_WORDS.test(text)) return buildSearchQuery(query);
   return `(${buildSearchQuery(text)}) | (${buildSearchQuery(text.replace(/[ '-]/g, ''))})`;
 }
