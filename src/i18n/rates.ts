@@ -20,7 +20,7 @@ export const rates = defineTranslations({
     strip: {
       JPY: '1 Yên',
       USD: '1 USD',
-      GOLD_SJC: 'Vàng SJC, mua / bán',
+      GOLD_SJC: 'Vàng SJC, mua/bán',
       goldPrices: '{{buy}} / {{sell}} tr',
       goldUnit: 'mỗi lượng',
       empty: 'Tỷ giá sẽ hiện ở đây khi được cập nhật',

@@ -14,15 +14,15 @@ import { useRates } from './useRates';
 
 const CODES = ['JPY', 'USD', 'GOLD_SJC'] as const;
 const MILLION = 1_000_000;
+const DIVIDER_CLASSES = 'ml-1.5 border-l border-border pl-2.5';
+/** On a narrow phone only the gold column wraps. */
+const COLUMN_CLASSES = { JPY: '', USD: DIVIDER_CLASSES, GOLD_SJC: `shrink ${DIVIDER_CLASSES}` };
 
 function StripRow({ renderCell }: { renderCell: (code: (typeof CODES)[number]) => ReactNode }) {
   return (
     <View className="flex-row">
-      {CODES.map((code, index) => (
-        <View
-          key={code}
-          className={`shrink grow ${index > 0 ? 'ml-2 border-l border-border pl-2.5' : ''}`}
-        >
+      {CODES.map((code) => (
+        <View key={code} className={`grow ${COLUMN_CLASSES[code]}`}>
           {renderCell(code)}
         </View>
       ))}
