@@ -15,20 +15,40 @@ const searchWords = async (q: string, dir?: string) =>
   (await search(q, dir)).map(({ word }) => word);
 const getEntry = async (q: string) => getBody(`/dictionary/entries/${(await search(q))[0].id}`);
 
+/** Parses space-separated `query=word` pairs, in which `_` stands for a space. */
+const parsePairs = (text: string) =>
+  text.split(/\s+/).map((pair) => pair.replaceAll('_', ' ').split('='));
+
 describe.each(['ja-vi', 'vi-ja'])('the first result under %s', (direction) => {
   test.each(
-    `食べさせられなかった=食べる いらっしゃいます=いらっしゃる 引っ越してきました=引っ越す 進んでいます=進む
+    parsePairs(`食べさせられなかった=食べる いらっしゃいます=いらっしゃる 引っ越してきました=引っ越す 進んでいます=進む
      行っちゃった=行く 高くなかった=高い 来なかった=来る 静かじゃない=静か 飲まなければなりません=飲む
      benkyou=勉強 benkyō=勉強 BENKYO=勉強 kinniku=筋肉 makenai=負ける benky=勉強 koohii=コーヒー
      げーむ=ゲーム ﾊﾟｿｺﾝ=パソコン 小1=小1 ｔシャツ=Tシャツ 學校=学校 すい込む=吸い込む すい込んだ=吸い込む
      一人=一人 立てました=立てる おねーさん=お姉さん 知らんかった=知る
      ${'がっこう'.normalize('NFD')}=学校 の=の これ=これ 珈琲=コーヒー 有難う=ありがとう
      an_toan=安全 dien_thoai=電話 ĐIỆN_THOẠI=電話 ${'học_tập'.normalize('NFD')}=勉強 nước=水
-     hoà_bình=平和 hòa_bình=平和 kĩ_thuật=技術 kỹ_thuật=技術 con_chó=犬 cam_on=ありがとう mua=買う điện_tho=電話`
-      .split(/\s+/)
-      .map((pair) => pair.replaceAll('_', ' ').split('=')),
+     hoà_bình=平和 hòa_bình=平和 kĩ_thuật=技術 kỹ_thuật=技術 con_chó=犬 cam_on=ありがとう mua=買う điện_tho=電話`),
   )('for %s is %s', async (query, word) => {
     expect((await searchWords(query, direction))[0]).toBe(word);
+  });
+});
+
+describe.each([
+  ['Telex keystrokes', 'ddi=行く ddieenj_thoaij=電話 nuwowcs=水 điện_thoaij=電話'],
+  ['informal Vietnamese spellings', 'cty=会社 sđt=電話番号 bịnh=病気'],
+  ['classifiers and function words', 'tờ_giấy=紙 một_con_chó=犬 đã_ăn=食べる đắt_quá=高い'],
+  ['a main meaning against a minor one', 'biết=知る'],
+  ['honorific prefixes', 'ご住所=住所 お忙しい=忙しい ごかぞく=家族'],
+  ['honorific verb forms', 'お待ちください=待つ ご確認ください=確認 お帰りになる=帰る'],
+  ['chat spellings', 'すごーい=すごい やばっ=やばい 使っちゃダメ=使う'],
+  ['emoji and symbols', 'arigatou!!😊=ありがとう ※注意=注意'],
+  ['unconverted consonants', 'しやくs=市役所 びょういn=病院'],
+  ['romaji as it sounds', 'sensee=先生 arigato_gozaimas=ありがとうございます tokutei=特定'],
+  ['English', 'hospital=病院 to_eat=食べる Overtime=残業'],
+])('the first result for %s', (_kind, pairs) => {
+  test.each(parsePairs(pairs))('for %s is %s', async (query, word) => {
+    expect((await searchWords(query, 'vi-ja'))[0]).toBe(word);
   });
 });
 
@@ -99,6 +119,16 @@ describe('search', () => {
     expect(types.lastIndexOf('exact') + 1).toBe(types.indexOf('related'));
   });
 
+  test('ranks translated related words above untranslated ones', async () => {
+    const flags = (await search('勉強しました')).map(({ untranslated }) => untranslated);
+
+    expect(flags.lastIndexOf(false) + 1).toBe(flags.indexOf(true));
+  });
+
+  test('splits romaji under vi-ja', async () => {
+    expect(await searchWords('watashi wa gakusei desu', 'vi-ja')).toContain('学生');
+  });
+
   test('ranks the usual reading of a spelling above the rare ones', async () => {
     const readings = (await search('一日')).map(({ reading }) => reading);
 
@@ -113,6 +143,11 @@ describe('search', () => {
     ['学生です', '学生 です'],
     ['watashi wa gakusei desu', '私 は 学生 です'],
     ['mua xe đạp mới', '買う 自転車 新しい'],
+    ['toi mua xe dap', '私 買う 自転車'],
+    ['tôi bị đau bụng', '私 腹痛'],
+    ['袋はいりますか', '袋 は いる'],
+    ['おなかがいたいです', 'お腹 が 痛い'],
+    ['8時に駅で', '時 に 駅 で'],
   ])('splits %s into %s', async (query, words) => {
     expect((await searchWords(query)).join(' ')).toBe(words);
   });
@@ -214,6 +249,15 @@ describe('kanji', () => {
 });
 
 describe('browsing', () => {
+  test.each(['N5', 'N4'])('level %s opens without particles', async (level) => {
+    const { items } = await getBody(`/dictionary/levels/${level}`);
+    const entries = await getBody('/dictionary/entries', { ids: items.map(({ id }) => id).join() });
+
+    expect(entries.items.flatMap(({ senses }) => senses[0].partsOfSpeech)).not.toContain(
+      'particle',
+    );
+  });
+
   test.each([
     ['levels', 'level', 'N5'],
     ['topics', 'topic', 'immigration'],

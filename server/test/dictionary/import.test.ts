@@ -28,6 +28,24 @@ test('imports again when a data file changed', async () => {
   expect(await searchUncached(database, '猫')).toMatchObject([{ jlpt: 'N5' }]);
 });
 
+test('rewrites only the entries that changed', async () => {
+  const messages: string[] = [];
+  const paths = writeSources(replaceInEdict('study desk', 'writing desk'));
+
+  await importDictionary(database, { paths, onProgress: (message) => messages.push(message) });
+
+  expect(messages).toContainEqual(expect.stringContaining('of 1 changed entries'));
+});
+
+test('finds an entry again that returns to EDICT', async () => {
+  const id = await findEntryId(database, '猫');
+  await importSources({ edictLines: EDICT_LINES.filter((line) => !line.startsWith('猫')) });
+
+  await importSources();
+
+  expect(await findEntryId(database, '猫')).toBe(id);
+});
+
 test('gives homographs different ids', async () => {
   expect(new Set(Object.values(await getIdsByMeaning('バス'))).size).toBe(3);
 });

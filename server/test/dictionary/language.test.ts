@@ -40,6 +40,12 @@ describe('conjugation', () => {
     ['安心', 'あんしん', 'n,adj-na,vs', '安心します', '安心です'],
     ['同じ', 'おなじ', 'adj-f,adj-na', '同じです', '同じな'],
     ['達する', 'たっする', 'vs-s', '達しない', '達さない'],
+    ['わかる', 'わかる', 'v5r,vi', 'わかりません', 'わかれる'],
+    ['できる', 'できる', 'v1,vi', 'できれば', 'できられる'],
+    ['ある', 'ある', 'v5r-i,vi', 'あった', 'あれ'],
+    ['お腹が空く', 'おなかがすく', 'exp,v5k', 'お腹が空いた', 'お腹が空こう'],
+    ['いらっしゃる', 'いらっしゃる', 'v5aru,vi', 'いらっしゃい', 'いらっしゃれる'],
+    ['行く', 'いく', 'v5k-s,vi', '行ける', '行きください'],
   ])('the table of %s (%s, %s) has %s but not %s', (word, reading, tags, included, excluded) => {
     const texts = listConjugations({ word, reading }, tags.split(',')).map(({ text }) => text);
 

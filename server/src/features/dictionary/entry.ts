@@ -31,6 +31,8 @@ export const isCommonEntry = ({ forms }: Entry) => forms.some((form) => form.isC
 
 export const isTranslated = ({ senses }: Entry) => senses.some((sense) => sense.meanings);
 
+export const isFrequentEntry = (entry: Entry) => isCommonEntry(entry) || isTranslated(entry);
+
 export const isUsuallyKana = ({ senses }: Entry) => senses[0]?.tags.includes('uk') ?? false;
 
 export const listEntryTags = ({ senses }: Entry) => senses.flatMap((sense) => sense.tags);

@@ -10,16 +10,16 @@ import { buildDictionary } from './import/buildDictionary.js';
 import { assignEntryIds } from './import/entryIds.js';
 import {
   lockDictionary,
-  replaceEntries,
   replaceKanji,
-  replaceKeys,
+  storeChangedEntries,
+  storeKeys,
 } from './import/storeDictionary.js';
 import { DATA_SET_NAMES, listDataFiles } from './sources/dataFiles.js';
 import { readGzipText } from './sources/readGzipText.js';
 import { BUNDLED_SOURCE_PATHS, type SourcePaths } from './sources/sourcePaths.js';
 
 /** Increase it when the code changes what is stored, so that the next import is not skipped. */
-const FORMAT_VERSION = 4;
+const FORMAT_VERSION = 5;
 
 export interface ImportOptions {
   /** Replaces bundled files, such as `edict` with a newer release. */
@@ -39,6 +39,14 @@ function computeChecksum({ dataDirectory, ...sourceFiles }: SourcePaths): string
   return hash.digest('hex');
 }
 
+/** What an entry's stored rows depend on besides the entry: mixed spellings use kanji readings. */
+function computeFormatChecksum({ kanjidic }: SourcePaths): string {
+  return createHash('sha256')
+    .update(String(FORMAT_VERSION))
+    .update(readFileSync(kanjidic))
+    .digest('base64url');
+}
+
 async function replaceDictionary(
   transaction: PoolClient,
   paths: SourcePaths,
@@ -54,11 +62,12 @@ async function replaceDictionary(
   onProgress(
     `Dictionary 3/5: storing ${entries.length} entries and ${kanjiByCharacter.size} kanji`,
   );
-  await replaceEntries(transaction, entriesById);
+  const formatChecksum = computeFormatChecksum(paths);
+  const changedEntries = await storeChangedEntries(transaction, entriesById, formatChecksum);
   await replaceKanji(transaction, kanjiByCharacter, JSON.parse(readGzipText(paths.strokes)));
 
-  onProgress('Dictionary 4/5: storing the search keys');
-  await replaceKeys(transaction, entriesById, kanjiByCharacter);
+  onProgress(`Dictionary 4/5: storing the search keys of ${changedEntries.size} changed entries`);
+  await storeKeys(transaction, changedEntries, kanjiByCharacter);
   return { status: 'imported', entryCount: entries.length, staleRows };
 }
 

@@ -40,12 +40,12 @@ export async function listEntryDetails(
 }
 
 async function listEntries(database: Queryable, condition: string, value: string, page: PageQuery) {
-  const rows = await queryPage<{ id: string; popularity: number; summary: EntrySummary }>(
+  const rows = await queryPage<{ id: string; listScore: number; summary: EntrySummary }>(
     database,
     {
-      sql: `SELECT id, popularity, summary FROM dictionary_entries WHERE ${condition}`,
+      sql: `SELECT id, list_score AS "listScore", summary FROM dictionary_entries WHERE ${condition}`,
       values: [value],
-      orderBy: ['popularity', 'id'],
+      orderBy: ['listScore', 'id'],
       direction: 'DESC',
     },
     page,

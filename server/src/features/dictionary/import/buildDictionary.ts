@@ -20,7 +20,7 @@ import {
   type ResolvedSense,
   type SenseName,
 } from './entryIndex.js';
-import { computePopularity, readFrequencies, sortForms } from './popularity.js';
+import { assignPopularity, readFrequencies, sortForms } from './popularity.js';
 
 export interface Dictionary {
   entries: Entry[];
@@ -144,6 +144,6 @@ export function buildDictionary(paths: SourcePaths): Dictionary {
   entries.forEach(preferKanjiNumeral);
   attachKanjiData(dictionary);
   attachHanViet(dictionary);
-  for (const entry of entries) entry.popularity = computePopularity(entry, getFrequency);
+  assignPopularity(entries, getFrequency);
   return dictionary;
 }

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Queryable } from '../../../database/pool.js';
 import { queryRows } from '../../../database/query.js';
 import type { Entry } from '../entry.js';
@@ -33,8 +33,7 @@ function computeSimilarity(left: EntryIdentity, right: EntryIdentity): number {
   );
 }
 
-const hashText = (text: string) =>
-  createHash('sha256').update(text).digest('base64url').slice(0, ID_LENGTH);
+const hashText = (text: string) => hash('sha256', text, 'base64url').slice(0, ID_LENGTH);
 
 /** Derived from the content, so that servers that import the same EDICT give the same ids. */
 function computeContentId({ forms, senses }: Entry): string {

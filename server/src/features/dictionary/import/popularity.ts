@@ -1,4 +1,11 @@
-import { isCommonEntry, isRareForm, isTranslated, isUsuallyKana, type Entry } from '../entry.js';
+import {
+  getHeadword,
+  isCommonEntry,
+  isRareForm,
+  isTranslated,
+  isUsuallyKana,
+  type Entry,
+} from '../entry.js';
 import type { JlptLevel } from '../schemas.js';
 import type { EdictForm } from '../sources/edict.js';
 import { readGzipText } from '../sources/readGzipText.js';
@@ -13,9 +20,18 @@ const TRANSLATED_POINTS = 10;
 const TOPIC_POINTS = 12;
 /** Frequencies know no readings, so a rare word would inherit that of its common homograph. */
 const MAX_UNCOMMON_ZIPF = 3.5;
-/** Nor do they cover most compounds (在留カード). */
+/** So would a common one: 狭間 is also spelled 間. */
+const MAX_HOMOGRAPH_ZIPF = 4.5;
+/** Frequencies cover few compounds (在留カード). */
 const MIN_KNOWN_WORD_ZIPF = 3;
 const MIN_BASIC_GRAMMAR_ZIPF = 7.5;
+
+const FUNCTION_WORD_PATTERN = /^(?:prt|cop|aux|conj|exp|ctr|(?:n-)?(?:suf|pref)$)/;
+const LIST_PENALTY = {
+  functionWord: 100,
+  /** The frequency of 的 or 者 is mostly that of the suffix. */
+  singleCharacter: 15,
+};
 
 export function readFrequencies(path: string): GetFrequency {
   const frequencies = new Map<string, number>();
@@ -37,16 +53,30 @@ export function sortForms(forms: EdictForm[], getFrequency: GetFrequency): Edict
   );
 }
 
-function getZipf(entry: Entry, getFrequency: GetFrequency): number {
+/** The spellings whose frequency counts for `entry`. */
+function listSpellings(entry: Entry): string[] {
   const [headword] = entry.forms;
   const spellings = entry.forms.filter((form) => !isRareForm(form)).map((form) => form.word);
   if (headword && isUsuallyKana(entry)) spellings.push(headword.reading);
-  return Math.max(0, ...spellings.map(getFrequency));
+  return spellings;
+}
+
+/** Maps each spelling of a JLPT word to its main entry: the easiest, then the one with most senses. */
+function findMainEntries(entries: Entry[]): Map<string, Entry> {
+  const getLevelPoints = ({ jlpt }: Entry) => (jlpt ? JLPT_POINTS[jlpt] : 0);
+  return new Map(
+    entries
+      .filter((entry) => entry.jlpt)
+      .sort(
+        (left, right) =>
+          getLevelPoints(left) - getLevelPoints(right) || left.senses.length - right.senses.length,
+      )
+      .flatMap((entry) => listSpellings(entry).map((spelling) => [spelling, entry] as const)),
+  );
 }
 
 /** How likely a learner is to mean `entry`: about 150 for の, 120 for 勉強, 0 for the rarest. */
-export function computePopularity(entry: Entry, getFrequency: GetFrequency): number {
-  const zipf = getZipf(entry, getFrequency);
+function computePopularity(entry: Entry, zipf: number): number {
   // Vocabulary lists and EDICT's common marks both miss particles, which learners meet first.
   const isGrammarWord = entry.senses[0]?.tags.some((tag) => tag === 'prt' || tag === 'cop');
   const isBasicGrammar =
@@ -65,4 +95,23 @@ export function computePopularity(entry: Entry, getFrequency: GetFrequency): num
       (isTranslated(entry) ? TRANSLATED_POINTS : 0) +
       (isTopicTerm && !level ? TOPIC_POINTS : 0),
   );
+}
+
+export function assignPopularity(entries: Entry[], getFrequency: GetFrequency): void {
+  const mainEntries = findMainEntries(entries);
+  for (const entry of entries) {
+    const zipfs = listSpellings(entry).map((spelling) => {
+      const isHomograph = (mainEntries.get(spelling) ?? entry) !== entry;
+      return Math.min(getFrequency(spelling), isHomograph ? MAX_HOMOGRAPH_ZIPF : Infinity);
+    });
+    entry.popularity = computePopularity(entry, Math.max(0, ...zipfs));
+  }
+}
+
+/** Orders a level or topic by popularity, with particles, affixes and set phrases last. */
+export function computeListScore(entry: Entry): number {
+  const isFunctionWord = FUNCTION_WORD_PATTERN.test(entry.senses[0]?.tags[0] ?? '');
+  if (isFunctionWord) return entry.popularity - LIST_PENALTY.functionWord;
+  const isSingleCharacter = getHeadword(entry).word.length === 1;
+  return entry.popularity - (isSingleCharacter ? LIST_PENALTY.singleCharacter : 0);
 }

@@ -1,5 +1,6 @@
 import type { InflectionName } from './inflectionNames.js';
 import { INFLECTION_RULES, type InflectionClass } from './inflectionRules.js';
+import { isNonVolitionalVerb } from './nonVolitionalVerbs.js';
 import { getWordClasses, type WordClass } from './wordClasses.js';
 
 export interface Conjugation {
@@ -34,6 +35,9 @@ const VERB_FORMS: InflectionName[][] = [
   ['desire'],
 ];
 
+/** Of the verb forms, いらっしゃる and くださる are used only in the imperative. */
+const NON_HONORIFIC_NAMES = VERB_FORMS.flat().filter((name) => name !== 'imperative');
+
 function applyInflections(
   text: string,
   baseClass: InflectionClass | undefined,
@@ -66,20 +70,24 @@ export function conjugate(word: string, wordClass: WordClass): Conjugation[] {
   });
 }
 
-/** The conjugation table of a word whose first sense has the EDICT tags `tags`. */
+/** The conjugation table of a word whose first sense has `tags`, without the forms not in use. */
 export function listConjugations(
   { word, reading }: { word: string; reading: string },
   tags: string[],
 ): Conjugation[] {
-  const conjugateWithout = (wordClass: WordClass, name: InflectionName) =>
-    conjugate(word, wordClass).filter(({ inflections }) => inflections[0] !== name);
-
   // A noun that is also an adjective (安心) is mostly conjugated with する.
   const [wordClass] = getWordClasses(tags[0] === 'n' && tags.includes('vs') ? ['vs'] : tags);
   if (!wordClass) return [];
-  // 同じ precedes a noun without な.
-  if (tags[0] === 'adj-f') return conjugateWithout(wordClass, 'attributive');
   // Unlike 愛する, 達する and 関する keep the stem し.
   const isRegularSuru = wordClass === 'suruSpecial' && /[っん]する$/.test(reading);
-  return isRegularSuru ? conjugateWithout('suru', 'potential') : conjugate(word, wordClass);
+
+  const unusedNames: InflectionName[] = [];
+  if (isRegularSuru) unusedNames.push('potential');
+  // 同じ precedes a noun without な.
+  if (tags[0] === 'adj-f') unusedNames.push('attributive');
+  if (isNonVolitionalVerb(word, tags)) unusedNames.push(...VERB_FORMS.flat());
+  if (wordClass === 'godanHonorific') unusedNames.push(...NON_HONORIFIC_NAMES);
+  return conjugate(word, isRegularSuru ? 'suru' : wordClass).filter(
+    ({ inflections }) => !inflections.some((name) => unusedNames.includes(name)),
+  );
 }

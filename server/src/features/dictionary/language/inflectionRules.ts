@@ -13,6 +13,8 @@ export interface InflectionRule {
   suffix: string;
   /** How the result inflects further; undefined if it does not. */
   resultClass?: InflectionClass | undefined;
+  /** Whether the form also starts with お or ご. */
+  isHonorific?: boolean;
 }
 
 const STEM_NAMES = ['a', 'i', 'te', 'ta', 'e', 'command', 'o', 'can', 'passive', 'cause'] as const;
@@ -133,7 +135,9 @@ const OTHER_FORMS: [InflectionName | null, InflectionClass, string, string, Infl
   ['favor', 'teForm', '-', 'もらう いただく', 'godan'],
   ['favor', 'teForm', '-', 'くださる', 'godanHonorific'],
   ['permission', 'teForm', '-', 'もいい もいいです もいいですか'],
-  ['prohibitive', 'teForm', '-', 'はいけない はいけません はだめ'],
+  ['prohibitive', 'teForm', '-', 'はいけない はいけません はならない はなりません はだめ'],
+  ['prohibitive', 'teForm', 'て', 'ちゃいけない ちゃいけません ちゃだめ'],
+  ['prohibitive', 'teForm', 'で', 'じゃいけない じゃいけません じゃだめ'],
   ['concession', 'teForm', '-', 'も'],
 
   ['obligation', 'iAdjective', 'ない', 'なければならない なければいけない', 'iAdjective'],
@@ -158,6 +162,15 @@ const OTHER_FORMS: [InflectionName | null, InflectionClass, string, string, Infl
   ['conditionalBa', 'naAdjective', '-', 'なら ならば'],
   ['become', 'naAdjective', '-', 'になる', 'godan'],
   ['excess', 'naAdjective', '-', 'すぎる', 'ichidan'],
+];
+
+/** Name, endings and result class of the forms around a verb's i stem or a noun: お待ちください. */
+const HONORIFIC_FORMS: [InflectionName, string, InflectionClass?][] = [
+  ['request', 'ください 下さい 願います'],
+  ['favor', 'いただく 頂く', 'godan'],
+  ['polite', 'する', 'suru'],
+  ['polite', 'です', 'masuForm'],
+  ['polite', 'になる いたす 致す', 'godan'],
 ];
 
 const parseEnding = (ending: string) => (ending === '-' ? '' : ending);
@@ -187,5 +200,31 @@ const otherRules = OTHER_FORMS.flatMap(([name, baseClass, baseEnding, endings, r
   }),
 );
 
+const honorificRules = [
+  ...verbRules.filter(({ name }) => name === 'stem'),
+  { baseClass: 'suruNoun', baseSuffix: '', suffix: '' } as const,
+]
+  .flatMap(({ baseClass, baseSuffix, suffix: stem }) =>
+    HONORIFIC_FORMS.flatMap(([name, endings, resultClass]) =>
+      parseEndings(endings).map((ending) => {
+        return {
+          name,
+          baseClass,
+          baseSuffix,
+          suffix: stem + ending,
+          resultClass,
+          isHonorific: true,
+        };
+      }),
+    ),
+  )
+  // お仕事です is the noun, not a form of 仕事する.
+  .filter(({ baseClass, suffix }) => baseClass !== 'suruNoun' || suffix !== 'です');
+
 /** Search applies the rules backwards; the conjugation table applies the first that fits forwards. */
-export const INFLECTION_RULES: InflectionRule[] = [...verbRules, ...adjectiveRules, ...otherRules];
+export const INFLECTION_RULES: InflectionRule[] = [
+  ...verbRules,
+  ...adjectiveRules,
+  ...otherRules,
+  ...honorificRules,
+];

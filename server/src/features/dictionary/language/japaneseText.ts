@@ -7,6 +7,9 @@ export const listKanji = (text: string): string[] => text.match(KANJI_PATTERN) ?
 export const hasJapaneseScript = (text: string): boolean =>
   /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u.test(text);
 
+/** ご住所 becomes 住所. Text without an honorific prefix is returned unchanged. */
+export const stripHonorificPrefix = (text: string): string => text.replace(/^[おご御]/, '');
+
 /** EDICT spells Latin letters and digits in full width (Ｔシャツ); people write Tシャツ. */
 export function toDisplaySpelling(text: string): string {
   return text.replace(/[Ａ-Ｚａ-ｚ０-９]/g, (character) => character.normalize('NFKC'));

@@ -33,6 +33,8 @@ export function parseRomaji(text: string): string[] {
     romaji.replace(/oh(?![aiueoy])/g, 'ou'), // ohsaka
     romaji.replace(/di/g, 'dhi').replace(/ti/g, 'thi'), // pātī
     romaji.replaceAll('-', ''), // o-kane
+    romaji.replaceAll('ee', 'ei'), // sensee
+    romaji.replace(/(?<=.(?:ma|de))s$/, 'su'), // gozaimas
   ]);
   return [...new Set([...spellings].map((spelling) => toHiragana(spelling)))].filter(isHiragana);
 }

@@ -39,7 +39,8 @@ export function toWordClassMask(wordClasses: WordClass[]): number {
 
 /** How the words of a class end, where the inflection rules alone allow more. */
 const ENDING_PATTERNS: Partial<Record<WordClass, RegExp>> = {
-  ichidan: /[いきぎしじちぢにひびぴみりえけげせぜてでねへべぺめれ〆\p{sc=Han}]る$/u,
+  ichidan:
+    /[いきぎしじちぢにひびぴみりえけげせぜてでねへべぺめれ〆見視観診看着似煮出寝得獲経居射鋳干来]る$/u,
   ichidanKureru: /[く呉]れる$/,
   godanIku: /[いゆてで行逝往]く$/,
   godanTou: /[とどこもま\p{sc=Han}]う$/u,

@@ -1,5 +1,10 @@
 import { deinflect, type Deinflection } from '../language/deinflect.js';
-import { listKanji, toJapaneseKey, toSoundKey } from '../language/japaneseText.js';
+import {
+  listKanji,
+  stripHonorificPrefix,
+  toJapaneseKey,
+  toSoundKey,
+} from '../language/japaneseText.js';
 import { modernizeKanji } from '../language/oldKanji.js';
 import { completeRomaji, parseRomaji } from '../language/romaji.js';
 import { toWordClassMask } from '../language/wordClasses.js';
@@ -11,15 +16,19 @@ const PENALTY = {
   perInflection: 10,
   /** 休み is the noun before it is the stem of 休む. */
   bareStem: 45,
-  /** 立てます is 立てる before it is the potential form of 立つ. */
+  /** 立てます is 立てる before it is the potential form of 立つ, and いたい is 痛い. */
   derivedVerb: 20,
   mixedSpelling: 60,
+  honorificPrefix: 100,
+  emphasis: 30,
   vowelLength: 30,
   alternativeSpelling: 15,
 };
 
 const SAME_SCRIPT_BONUS = 25;
 const MAX_RELATED_COUNT = 30;
+/** Before one or two kana, お is more often part of the word (おとこ). */
+const HONORIFIC_WORD_PATTERN = /^[おご御](?:\p{sc=Han}|...)/u;
 
 export interface JapaneseScores {
   whole: number;
@@ -29,7 +38,7 @@ export interface JapaneseScores {
 function createInflectedLookup(deinflection: Deinflection, score: number): Lookup {
   const { text, wordClass, inflections } = deinflection;
   const isBareStem = /^(?:stem|imperative)$/.test(inflections.at(-1) ?? '');
-  const isDerivedVerb = /^(?:potential|causative)$/.test(inflections[0] ?? '');
+  const isDerivedVerb = /^(?:potential|causative|desire)$/.test(inflections[0] ?? '');
   const penalty =
     inflections.length * PENALTY.perInflection +
     (isBareStem ? PENALTY.bareStem : 0) +
@@ -44,13 +53,24 @@ function createInflectedLookup(deinflection: Deinflection, score: number): Looku
   };
 }
 
+export function createExactLookup(key: string, spelling: string, score: number): Lookup {
+  const spellingBonus = SAME_SCRIPT_BONUS;
+  return { kind: 'japanese', key, spelling, spellingBonus, score, match: { type: 'exact' } };
+}
+
 /** Looks up `key` as a word and as an inflection of one. `spelling` is the text as typed. */
 export function createWordLookups(key: string, spelling: string, score: number): Lookup[] {
-  const spellingBonus = SAME_SCRIPT_BONUS;
-  return [
-    { kind: 'japanese', key, spelling, spellingBonus, score, match: { type: 'exact' } },
-    ...deinflect(key).map((deinflection) => createInflectedLookup(deinflection, score)),
-  ];
+  const lookups = [createExactLookup(key, spelling, score)];
+  if (HONORIFIC_WORD_PATTERN.test(key)) {
+    const plainScore = score - PENALTY.honorificPrefix;
+    lookups.push(
+      createExactLookup(stripHonorificPrefix(key), stripHonorificPrefix(spelling), plainScore),
+    );
+  }
+  for (const deinflection of deinflect(key)) {
+    lookups.push(createInflectedLookup(deinflection, score));
+  }
+  return lookups;
 }
 
 function createPrefixLookup(prefix: string, score: number): Lookup {
@@ -97,6 +117,15 @@ function createKeyLookups(key: string, spelling: string, scores: JapaneseScores)
   return lookups;
 }
 
+/** Chat lengthens a word (すごーい, ありがとー) or cuts it short (やばっ). */
+function listPlainSpellings(spelling: string): string[] {
+  const spellings = [
+    spelling.replace(/(?<=[ぁ-ゖ])[ー〜~]+/g, ''),
+    spelling.replace(/(?<=[^ぁ-ゖ]|..)[っッ]$/, 'い'),
+  ];
+  return spellings.filter((plainSpelling) => plainSpelling !== spelling);
+}
+
 /** For text as Japanese writes it, which includes Latin letters (CD) and digits. */
 export function createJapaneseLookups(query: string, scores: JapaneseScores): Lookup[] {
   const key = toJapaneseKey(query);
@@ -104,6 +133,18 @@ export function createJapaneseLookups(query: string, scores: JapaneseScores): Lo
   const lookups = createKeyLookups(key, spelling, scores);
   const modernKey = modernizeKanji(key);
   if (modernKey !== key) lookups.push(...createKeyLookups(modernKey, spelling, scores));
+  for (const plainSpelling of listPlainSpellings(spelling)) {
+    const score = scores.related - PENALTY.emphasis;
+    const lookup = createExactLookup(toJapaneseKey(plainSpelling), plainSpelling, score);
+    lookups.push({ ...lookup, limit: 3, match: { type: 'related' } });
+  }
+  // The keyboard has not yet turned the last consonants into kana: かいsh.
+  const [, start, consonants] = /^(.*[ぁ-ゖ\p{sc=Han}])([a-z]{1,2})$/u.exec(key) ?? [];
+  if (start && consonants) {
+    for (const syllable of [...completeRomaji(consonants), ...parseRomaji(consonants)]) {
+      lookups.push(createPrefixLookup(start + syllable, scores.related));
+    }
+  }
   // こうひい and せんせー spell a long vowel in another way than the dictionary.
   if (/^[ぁ-ゖー]+$/.test(key) && toSoundKey(key) !== key) {
     const match = { type: 'related' } as const;

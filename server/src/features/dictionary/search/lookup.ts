@@ -10,7 +10,7 @@ export interface Lookup {
   /** The inclusive end of the range; without it, only `key` matches. */
   lastKey?: string;
   /** A key whose spelling starts with this gains `spellingBonus`. */
-  spelling?: string;
+  spelling?: string | undefined;
   spellingBonus?: number;
   /** Only entries of one of these word classes match. */
   wordClassMask?: number;

@@ -2,6 +2,7 @@ import type { Queryable } from '../../../database/pool.js';
 import type { EntrySummary } from '../schemas.js';
 import { MAX_RESULT_COUNT, type Lookup } from './lookup.js';
 import type { KeyKind, SearchKey } from './searchKeys.js';
+import { TRAIT } from './traits.js';
 
 export interface Hit {
   /** The lookup that found the entry. */
@@ -10,22 +11,26 @@ export interface Hit {
 }
 
 export interface KeyRow extends Omit<SearchKey, 'kind'> {
-  summary: EntrySummary;
+  traits: number;
+  entryId: string;
 }
 
-const SUMMARY_SQL = '(SELECT summary FROM dictionary_entries WHERE id = entry_id) AS summary';
+/** Exceeds the spread of scores among related words, so that the translated ones come first. */
+const UNTRANSLATED_RELATED_PENALTY = 100;
 
 const BEST_HITS_SQL = `
-  SELECT index, ${SUMMARY_SQL}
+  SELECT index, (SELECT summary FROM dictionary_entries WHERE id = entry_id) AS summary
   FROM (
     SELECT DISTINCT ON (entry_id) lookup.index, entry_id, lookup.score + hit.score AS score
     FROM json_to_recordset($1) AS lookup (
       index integer, kind dictionary_key_kind, key text, last_key text,
-      spelling text, bonus integer, mask integer, score integer, max_count integer
+      spelling text, bonus integer, untranslated_penalty integer,
+      mask integer, score integer, max_count integer
     )
     CROSS JOIN LATERAL (
-      SELECT entry_id,
-        score + CASE WHEN starts_with(spelling, lookup.spelling) THEN lookup.bonus ELSE 0 END AS score
+      SELECT entry_id, score
+        + CASE WHEN starts_with(spelling, lookup.spelling) THEN lookup.bonus ELSE 0 END
+        - CASE WHEN traits & ${TRAIT.untranslated} <> 0 THEN lookup.untranslated_penalty ELSE 0 END AS score
       FROM dictionary_keys
       WHERE kind = lookup.kind AND key BETWEEN lookup.key AND coalesce(lookup.last_key, lookup.key)
         AND (lookup.mask IS NULL OR word_classes & lookup.mask <> 0)
@@ -37,16 +42,14 @@ const BEST_HITS_SQL = `
   ORDER BY score DESC, entry_id
   LIMIT ${MAX_RESULT_COUNT}`;
 
-/** Two rows of each kind of word, since the best one may be unlikely in a sentence. */
+/** Of the entries that a sentence cannot tell apart, only the best is read. */
 const KEY_ROWS_SQL = `
-  SELECT key, spelling, word_classes AS "wordClassMask", score, ${SUMMARY_SQL}
-  FROM (
-    SELECT *, row_number() OVER (
-      PARTITION BY key, spelling, word_classes ORDER BY score DESC, entry_id
-    ) AS position
-    FROM dictionary_keys WHERE kind = $1 AND key = ANY($2)
-  ) ranked_keys
-  WHERE position <= 2`;
+  SELECT DISTINCT ON (key, spelling, word_classes, traits)
+    key, spelling, word_classes AS "wordClassMask", traits, score, entry_id AS "entryId"
+  FROM dictionary_keys WHERE kind = $1 AND key = ANY($2)
+  ORDER BY key, spelling, word_classes, traits, score DESC, entry_id`;
+
+const SUMMARIES_SQL = 'SELECT summary FROM dictionary_entries WHERE id = ANY($1)';
 
 /** The best entries over all lookups, each once, the best first. */
 export async function findBestHits(database: Queryable, lookups: Lookup[]): Promise<Hit[]> {
@@ -57,6 +60,7 @@ export async function findBestHits(database: Queryable, lookups: Lookup[]): Prom
     last_key: lookup.lastKey,
     spelling: lookup.spelling,
     bonus: lookup.spellingBonus,
+    untranslated_penalty: lookup.match.type === 'related' ? UNTRANSLATED_RELATED_PENALTY : 0,
     mask: lookup.wordClassMask,
     score: lookup.score,
     max_count: lookup.limit,
@@ -75,8 +79,14 @@ export async function findBestHits(database: Queryable, lookups: Lookup[]): Prom
 /** Reads many whole keys in one index scan, at half the cost of a lookup for each. */
 export async function findKeyRows(database: Queryable, kind: KeyKind, keys: string[]) {
   const statement = { name: 'find_dictionary_key_rows', text: KEY_ROWS_SQL };
-  const { rows } = await database.query<KeyRow>(statement, [kind, [...new Set(keys)]]);
+  const { rows } = await database.query<KeyRow>(statement, [kind, keys]);
   const rowsByKey = new Map<string, KeyRow[]>();
   for (const row of rows) rowsByKey.set(row.key, [...(rowsByKey.get(row.key) ?? []), row]);
   return rowsByKey;
+}
+
+export async function findSummaries(database: Queryable, ids: string[]) {
+  const statement = { name: 'find_dictionary_summaries', text: SUMMARIES_SQL };
+  const { rows } = await database.query<{ summary: EntrySummary }>(statement, [ids]);
+  return new Map(rows.map(({ summary }) => [summary.id, summary]));
 }

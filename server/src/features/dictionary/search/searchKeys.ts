@@ -1,14 +1,6 @@
-import {
-  getHeadword,
-  isCommonEntry,
-  isRareForm,
-  isTranslated,
-  listEntryTags,
-  type Entry,
-} from '../entry.js';
+import { getHeadword, isFrequentEntry, isRareForm, listEntryTags, type Entry } from '../entry.js';
 import { alignFurigana, type GetKanjiReadings } from '../language/furigana.js';
 import { listKanji, toJapaneseKey, toSoundKey } from '../language/japaneseText.js';
-import { stripClassifier, toVietnameseKey } from '../language/vietnameseText.js';
 import { getWordClasses, toWordClassMask } from '../language/wordClasses.js';
 import type { EdictForm } from '../sources/edict.js';
 
@@ -20,9 +12,10 @@ export type KeyKind =
   | 'kanji' // one kanji of a frequent word
   | 'meaning' // a whole Vietnamese equivalent
   | 'meaningPart' // an equivalent from its second or a later syllable
-  | 'hanViet';
+  | 'hanViet'
+  | 'english'; // a whole gloss of an everyday word
 
-/** A row of `dictionary_keys`, without its entry id. */
+/** A row of `dictionary_keys`, without its entry's id and traits. */
 export interface SearchKey {
   kind: KeyKind;
   key: string;
@@ -38,28 +31,15 @@ const PENALTY = {
   rareForm: 45,
   readingOfKanjiWord: 10,
   kanjiOfKanaWord: 5,
-  kanaInHanViet: 20,
-  secondSense: 22,
-  perFurtherSense: 4,
-  perEarlierEquivalent: 5,
-  explanation: 6,
-  classifier: 3,
-  perEarlierSyllable: 3,
 };
 
-/** For "an toàn", learners expect 安全, which also reads so, before 大丈夫. */
-const COGNATE_BONUS = 10;
-const MAX_PENALIZED_POSITION = 4;
 const MAX_MIXED_SEGMENTS = 4;
-const MAX_MEANING_PART_SYLLABLES = 6;
 
 /** Thousands of keys start with these, too many to rank at search time. */
 export const isShortKanaPrefix = (key: string) => /^[ぁ-ゖー]{1,2}$/.test(key);
 
-const isFrequentEntry = (entry: Entry) => isCommonEntry(entry) || isTranslated(entry);
-
 /** Keeps the highest score of each key. */
-function deduplicateKeys(keys: SearchKey[]): SearchKey[] {
+export function deduplicateKeys(keys: SearchKey[]): SearchKey[] {
   const sortedKeys = keys.sort((left, right) => left.score - right.score);
   return [...new Map(sortedKeys.map((row) => [row.kind + row.key + row.spelling, row])).values()];
 }
@@ -98,8 +78,8 @@ export function buildJapaneseKeys(entry: Entry, getReadings: GetKanjiReadings): 
     const readingKey = toJapaneseKey(form.reading);
     const readingPenalty = formPenalty + (showsKana ? 0 : PENALTY.readingOfKanjiWord);
     addKey('japanese', readingKey, readingPenalty, form.reading.normalize('NFKC'));
-    if (toSoundKey(readingKey) !== readingKey)
-      addKey('sound', toSoundKey(readingKey), readingPenalty);
+    const soundKey = toSoundKey(readingKey);
+    if (soundKey !== readingKey) addKey('sound', soundKey, readingPenalty);
     if (form.word === form.reading) return;
     const wordPenalty =
       (isRareForm(form) ? PENALTY.rareForm : formPenalty) +
@@ -119,61 +99,5 @@ export function buildJapaneseKeys(entry: Entry, getReadings: GetKanjiReadings): 
     }
     for (const character of listKanji(headword.word)) addKey('kanji', character, 0);
   }
-  return deduplicateKeys(keys);
-}
-
-/** The trailing space of `spelling` lets a prefix comparison stop at the end of a syllable. */
-function createVietnameseKey(kind: KeyKind, text: string, score: number): SearchKey {
-  const { key, spelling } = toVietnameseKey(text);
-  return { kind, key, spelling: `${spelling} `, wordClassMask: 0, score };
-}
-
-/** Kana have no Hán-Việt reading, so a rare word that has some (テスト勉強) is left out. */
-export function buildHanVietKeys(entry: Entry): SearchKey[] {
-  const hasKana = /[ぁ-ヶ]/.test(getHeadword(entry).word);
-  if (!entry.hanViet || (hasKana && !isFrequentEntry(entry))) return [];
-  const score = entry.popularity - (hasKana ? PENALTY.kanaInHanViet : 0);
-  return [createVietnameseKey('hanViet', entry.hanViet, score)];
-}
-
-function buildEquivalentKeys(equivalent: string, baseScore: number): SearchKey[] {
-  const phrase = equivalent.replace(/\([^)]*\)/g, ' ').trim();
-  const score = baseScore - (phrase === equivalent ? 0 : PENALTY.explanation);
-  return phrase.split(', ').flatMap((text) => {
-    const whole = createVietnameseKey('meaning', text, score);
-    if (whole.key === '') return [];
-    const syllables = whole.key.split(' ').slice(0, MAX_MEANING_PART_SYLLABLES);
-    const parts = syllables.slice(1).map((_syllable, index): SearchKey => {
-      const dropSyllables = (phrase: string) =>
-        phrase
-          .split(' ')
-          .slice(index + 1)
-          .join(' ');
-      return {
-        ...whole,
-        kind: 'meaningPart',
-        key: dropSyllables(whole.key),
-        spelling: dropSyllables(whole.spelling),
-        score: score - (index + 1) * PENALTY.perEarlierSyllable,
-      };
-    });
-    const noun = stripClassifier(text);
-    if (noun !== text) parts.push(createVietnameseKey('meaning', noun, score - PENALTY.classifier));
-    return [whole, ...parts];
-  });
-}
-
-export function buildMeaningKeys(entry: Entry): SearchKey[] {
-  const translatedSenses = entry.senses.flatMap(({ meanings }) => (meanings ? [meanings] : []));
-  const keys = translatedSenses.flatMap((equivalents, senseIndex) => {
-    const furtherSenseCount = Math.min(senseIndex - 1, MAX_PENALIZED_POSITION);
-    const sensePenalty =
-      senseIndex === 0 ? 0 : PENALTY.secondSense + furtherSenseCount * PENALTY.perFurtherSense;
-    return equivalents.flatMap((equivalent, index) => {
-      const penalty = Math.min(index, MAX_PENALIZED_POSITION) * PENALTY.perEarlierEquivalent;
-      const bonus = equivalent === entry.hanViet && equivalent.includes(' ') ? COGNATE_BONUS : 0;
-      return buildEquivalentKeys(equivalent, entry.popularity + bonus - sensePenalty - penalty);
-    });
-  });
   return deduplicateKeys(keys);
 }

@@ -1,4 +1,5 @@
-import { stripClassifier, toVietnameseKey } from '../language/vietnameseText.js';
+import { stripFunctionWords } from '../language/vietnameseSpelling.js';
+import { toVietnameseKey } from '../language/vietnameseText.js';
 import { getPrefixEnd, type Lookup } from './lookup.js';
 
 export interface VietnameseScores {
@@ -9,7 +10,7 @@ export interface VietnameseScores {
 
 /** Typed accents outweigh every other criterion. Without them, "ba" only leans towards ba over bà. */
 const SPELLING_BONUS = { accented: 2000, unaccented: 12 };
-const CLASSIFIER_PENALTY = 25;
+const FUNCTION_WORD_PENALTY = 45;
 const UNFINISHED_SYLLABLE_PENALTY = 60;
 const MIN_UNFINISHED_LENGTH = 4;
 const MAX_HAN_VIET_COUNT = 15;
@@ -58,11 +59,13 @@ export function createVietnameseLookups(query: string, scores: VietnameseScores)
       // Starts after the keys that `partial` reads.
       key: `${whole.key}!`,
       lastKey: getPrefixEnd(whole.key),
-      spelling: toVietnameseKey(query).spelling,
+      spelling: whole.spelling?.trimEnd(),
       score: partial.score - UNFINISHED_SYLLABLE_PENALTY,
     });
   }
-  const noun = stripClassifier(query);
-  if (noun !== query) lookups.push(createMeaningLookup(noun, scores.meaning - CLASSIFIER_PENALTY));
+  const contentWords = stripFunctionWords(query);
+  if (contentWords !== query) {
+    lookups.push(createMeaningLookup(contentWords, scores.meaning - FUNCTION_WORD_PENALTY));
+  }
   return lookups;
 }
