@@ -62,6 +62,12 @@ export async function createTemporaryDatabase(serverUrl: string, templateUrl?: s
   return databaseUrl;
 }
 
+/** `WITH (FORCE)` would fail for an ordinary role while autovacuum is connected. */
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await queryServer(databaseUrl, `DROP DATABASE ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`);
+  await queryServer(
+    databaseUrl,
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
+    [getDatabaseName(databaseUrl)],
+  );
+  await queryServer(databaseUrl, `DROP DATABASE ${quoteDatabaseName(databaseUrl)}`);
 }

@@ -4,6 +4,7 @@ export const content = defineTranslations({
   vi: {
     deletedUser: 'Người dùng đã xóa',
     moderator: 'Quản trị',
+    edited: 'đã sửa',
     save: 'Lưu',
     unsave: 'Bỏ lưu',
     saved: 'Đã thêm vào mục Đã lưu.',
@@ -55,11 +56,12 @@ export const content = defineTranslations({
   ja: {
     deletedUser: '退会したユーザー',
     moderator: '運営',
+    edited: '編集済み',
     save: '保存',
     unsave: '保存を解除',
     saved: '保存しました。',
     unsaved: '保存を解除しました。',
-    statuses: { hidden: '非表示中', closed: '募集終了', sold: '売却済み' },
+    statuses: { hidden: '非表示中', closed: '終了', sold: '売却済み' },
     hiddenMessage: 'この内容は投稿者と運営にのみ表示されています。',
     decisions: { hide: '非表示にする', restore: '表示に戻す' },
     decided: { hide: '非表示にしました。', restore: 'この内容は表示されています。' },

@@ -15,7 +15,6 @@ export const forum = defineTranslations({
     newThread: 'Viết bài',
     editThread: 'Sửa bài viết',
     publish: 'Đăng bài',
-    edited: 'đã sửa',
     fields: {
       title: 'Tiêu đề',
       titlePlaceholder: 'Bạn muốn hỏi hay chia sẻ gì?',
@@ -45,7 +44,6 @@ export const forum = defineTranslations({
     newThread: '投稿する',
     editThread: '投稿を編集',
     publish: '公開する',
-    edited: '編集済み',
     fields: {
       title: 'タイトル',
       titlePlaceholder: '質問や伝えたいこと',

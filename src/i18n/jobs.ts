@@ -50,7 +50,6 @@ export const jobs = defineTranslations({
       expiresAt: 'Tin tự đóng khi hết ngày này, theo giờ Nhật Bản.',
     },
     vacancy: {
-      filters: 'Bộ lọc',
       prefecture: 'Tỉnh',
       status: 'Trạng thái',
       statusFilters: { open: 'Đang tuyển', closed: 'Đã đóng', any: 'Mọi trạng thái' },
@@ -117,7 +116,6 @@ export const jobs = defineTranslations({
       expiresAt: 'この日（日本時間）を過ぎると募集終了になります。',
     },
     vacancy: {
-      filters: '絞り込み',
       prefecture: '都道府県',
       status: '募集状況',
       statusFilters: { open: '募集中', closed: '募集終了', any: '終了分も含む' },

@@ -52,6 +52,7 @@ export const places = defineTranslations({
     openInMaps: 'Mở trong ứng dụng bản đồ',
     add: 'Thêm địa điểm',
     edit: 'Sửa địa điểm',
+    deletionMessage: 'Mọi đánh giá về địa điểm này cũng bị xóa và không thể khôi phục.',
     fields: {
       name: 'Tên địa điểm',
       reading: 'Cách đọc',
@@ -127,6 +128,7 @@ export const places = defineTranslations({
     openInMaps: '地図アプリで開く',
     add: 'スポットを追加',
     edit: 'スポットを編集',
+    deletionMessage: 'このスポットのレビューもすべて削除され、元に戻せません。',
     fields: {
       name: '名称',
       reading: '読みがな',

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillField, openTab, pressButton } from '../support/interactions';
+import { chooseMenuAction, fillField, openTab, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createMember } from '../support/server/accounts';
 import { callApi } from '../support/server/callApi';
@@ -25,11 +25,6 @@ async function openThread({ isAuthor }) {
   await pressButton(app, new RegExp(TITLE));
   await screen.findByText(app.t('forum.noReplies'));
   return { app, author, thread };
-}
-
-async function chooseMenuAction(app, label) {
-  await pressButton(app, app.t('common.more'));
-  await pressButton(app, label);
 }
 
 it('opens a new thread after publishing it', async () => {

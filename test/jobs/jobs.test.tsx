@@ -1,17 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { fillField, openTab, pressButton } from '../support/interactions';
+import { chooseMenuAction, fillField, openTab, pressButton } from '../support/interactions';
 import { createMember } from '../support/server/accounts';
 import { runSql } from '../support/server/runSql';
 import { createJob } from '../support/server/vacancies';
 import { setUpServer } from '../support/setUpServer';
-import {
-  applyFilters,
-  chooseDate,
-  chooseMenuAction,
-  choosePrefecture,
-  openList,
-} from './vacancyInteractions';
+import { applyFilters, chooseDate, choosePrefecture, openList } from './vacancyInteractions';
 
 const server = setUpServer();
 const TITLE = 'Phiên dịch tại xí nghiệp';

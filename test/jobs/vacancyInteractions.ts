@@ -21,12 +21,7 @@ export async function chooseDate(app, label, date) {
 
 /** Opens the filter sheet, runs `setFilters` and applies the result. */
 export async function applyFilters(app, setFilters) {
-  await pressButton(app, new RegExp(`^${app.t('jobs.vacancy.filters')}`));
+  await pressButton(app, new RegExp(`^${app.t('common.filters')}`));
   await setFilters();
   await pressButton(app, app.t('common.search'));
-}
-
-export async function chooseMenuAction(app, label) {
-  await pressButton(app, app.t('common.more'));
-  await pressButton(app, label);
 }

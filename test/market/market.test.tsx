@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { applyFilters, chooseMenuAction, openList } from '../jobs/vacancyInteractions';
-import { fillField, pressButton, signUpInSheet } from '../support/interactions';
+import { applyFilters, openList } from '../jobs/vacancyInteractions';
+import { chooseMenuAction, fillField, pressButton, signUpInSheet } from '../support/interactions';
 import { createMember } from '../support/server/accounts';
 import { createListing, createShop, LISTING_TITLE } from '../support/server/market';
 import { runSql } from '../support/server/runSql';
@@ -107,7 +107,7 @@ it('warns that deleting a shop deletes its items', async () => {
   await createListing(server, owner, { shopId: (await createShop(server, owner)).id });
   const app = await openShopsTab(server, owner);
   await pressButton(app, app.t('market.shop.mine'));
-  await chooseMenuAction(app, app.t('market.shop.delete'));
+  await chooseMenuAction(app, app.t('common.delete'));
   await screen.findByText(app.t('market.shop.deleteMessage'));
   await pressButton(app, app.t('common.delete'));
   expect(await screen.findByText(app.t('market.empty.item'))).toBeVisible();

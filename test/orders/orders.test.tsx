@@ -1,12 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  applyFilters,
-  chooseDate,
-  chooseMenuAction,
-  choosePrefecture,
-  openList,
-} from '../jobs/vacancyInteractions';
-import { fillField, pressButton } from '../support/interactions';
+import { applyFilters, chooseDate, choosePrefecture, openList } from '../jobs/vacancyInteractions';
+import { chooseMenuAction, fillField, pressButton } from '../support/interactions';
 import { createMember, createModerator } from '../support/server/accounts';
 import { callApi } from '../support/server/callApi';
 import { runSql } from '../support/server/runSql';

@@ -17,7 +17,7 @@ async function openForm(context: ScenarioContext) {
 
 async function filterList(context: ScenarioContext) {
   await openList(context);
-  await clickButton(context, context.t('jobs.vacancy.filters'));
+  await clickButton(context, context.t('common.filters'));
   await clickButton(context, context.t('jobs.vacancy.statusFilters.any'));
   await context.page
     .getByRole('button', { name: context.t('jobs.employmentTypes.full_time'), exact: true })
@@ -47,7 +47,7 @@ export const scenarios: Scenario[] = [
     name: 'prefecture-sheet',
     async run(context) {
       await openList(context);
-      await clickButton(context, context.t('jobs.vacancy.filters'));
+      await clickButton(context, context.t('common.filters'));
       await clickButton(context, context.t('jobs.vacancy.prefecture'));
       await waitForText(context, 'Akita');
     },

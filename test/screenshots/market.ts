@@ -1,19 +1,14 @@
 import { createListScenarios } from '../support/preview/createListScenarios';
-import { clickButton, fillInput, waitForText } from '../support/preview/pageActions';
-import type { Scenario, ScenarioContext } from '../support/preview/Scenario';
+import {
+  chainSteps,
+  createClick,
+  type Step,
+  clickButton,
+  fillInput,
+  waitForText,
+} from '../support/preview/pageActions';
+import type { Scenario } from '../support/preview/Scenario';
 import { callApi } from '../support/server/callApi';
-
-type Step = (context: ScenarioContext) => Promise<unknown>;
-
-function chainSteps(...steps: Step[]): Step {
-  return async (context) => {
-    for (const step of steps) await step(context);
-  };
-}
-
-function createClick(translationKey: string): Step {
-  return (context) => clickButton(context, context.t(translationKey));
-}
 
 const openList = createClick('home.tiles.Market');
 const openListing = chainSteps(openList, (context) => clickButton(context, 'Xe đạp mamachari'));
@@ -50,7 +45,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'list-filtered',
     async run(context) {
-      await chainSteps(openList, createClick('jobs.vacancy.filters'))(context);
+      await chainSteps(openList, createClick('common.filters'))(context);
       await fillInput(context, context.t('market.filters.minPrice'), '3000');
       await fillInput(context, context.t('market.filters.maxPrice'), '100000');
       await clickButton(context, context.t('common.search'));

@@ -1,4 +1,11 @@
-import { clickButton, clickTab, fillInput, waitForText } from '../support/preview/pageActions';
+import {
+  chainSteps,
+  createClick,
+  clickButton,
+  clickTab,
+  fillInput,
+  waitForText,
+} from '../support/preview/pageActions';
 import type { Scenario, ScenarioContext } from '../support/preview/Scenario';
 import { callApi } from '../support/server/callApi';
 
@@ -8,16 +15,6 @@ const SHEET_OPENING_MS = 1500;
 const AGENCY = 'Du học Ánh Dương';
 const openPlaces = (context: ScenarioContext) => clickTab(context, 'Places');
 const locateInTokyo = ({ setPosition }: ScenarioContext) => setPosition({ lat: 35.7, lng: 139.7 });
-
-function createSequence(...steps: Scenario['run'][]): Scenario['run'] {
-  return async (context) => {
-    for (const step of steps) await step(context);
-  };
-}
-
-function createClick(key: string): Scenario['run'] {
-  return (context) => clickButton(context, context.t(key));
-}
 
 function createPlaceVisit(name: string, country = 'VN'): Scenario['run'] {
   return async (context) => {
@@ -48,15 +45,15 @@ async function stubLongestText({ server, network }: ScenarioContext) {
 }
 
 const visitAgency = createPlaceVisit(AGENCY);
-const openForm = createSequence(openPlaces, createClick('places.add'));
-const openPeople = createSequence(openPlaces, createClick('people.title'));
+const openForm = chainSteps(openPlaces, createClick('places.add'));
+const openPeople = chainSteps(openPlaces, createClick('people.title'));
 
 export const scenarios: Scenario[] = [
   { name: 'list', run: openPlaces },
   { name: 'list-nearest', account: 'moderator', prepare: locateInTokyo, run: openPlaces },
   {
     name: 'list-location-blocked',
-    run: createSequence(openPlaces, createClick('places.location.enable')),
+    run: chainSteps(openPlaces, createClick('places.location.enable')),
   },
   {
     name: 'list-loading',
@@ -83,21 +80,21 @@ export const scenarios: Scenario[] = [
   },
   { name: 'list-longest-text', prepare: stubLongestText, run: openPlaces },
   { name: 'place', run: visitAgency },
-  { name: 'place-reviews', account: 'member', run: createSequence(visitAgency, scrollToEnd) },
+  { name: 'place-reviews', account: 'member', run: chainSteps(visitAgency, scrollToEnd) },
   {
     name: 'place-company',
     account: 'moderator',
-    run: createSequence(createPlaceVisit('Sông Hàn'), scrollToEnd),
+    run: chainSteps(createPlaceVisit('Sông Hàn'), scrollToEnd),
   },
   { name: 'place-station', run: createPlaceVisit('高田馬場', 'JP') },
   {
     name: 'place-zoomed-out',
-    run: createSequence(createPlaceVisit('Mai Vàng'), createClick('places.zoomOut')),
+    run: chainSteps(createPlaceVisit('Mai Vàng'), createClick('places.zoomOut')),
   },
   { name: 'place-longest-text', prepare: stubLongestText, run: visitAgency },
   {
     name: 'place-offline',
-    run: createSequence(
+    run: chainSteps(
       visitAgency,
       (context) => waitForText(context, 'Lê Ngọc Mai'),
       createClick('common.back'),
@@ -108,12 +105,12 @@ export const scenarios: Scenario[] = [
   {
     name: 'review-edit',
     account: 'member',
-    run: createSequence(visitAgency, createClick('places.editReview')),
+    run: chainSteps(visitAgency, createClick('places.editReview')),
   },
   {
     name: 'review-banned',
     account: 'banned',
-    run: createSequence(
+    run: chainSteps(
       visitAgency,
       createClick('places.writeReview'),
       ({ page }) => page.waitForTimeout(SHEET_OPENING_MS),
@@ -124,19 +121,19 @@ export const scenarios: Scenario[] = [
   {
     name: 'form-edit',
     account: 'moderator',
-    run: createSequence(visitAgency, createClick('common.more'), createClick('common.edit')),
+    run: chainSteps(visitAgency, createClick('common.more'), createClick('common.edit')),
   },
   {
     name: 'form-errors',
     account: 'moderator',
-    run: createSequence(openForm, createClick('places.add')),
+    run: chainSteps(openForm, createClick('places.add')),
   },
   { name: 'people', account: 'member', prepare: locateInTokyo, run: openPeople },
   { name: 'people-without-location', account: 'secondMember', run: openPeople },
   {
     name: 'people-consent',
     account: 'member',
-    run: createSequence(openPeople, ({ page }) => page.getByRole('switch').click()),
+    run: chainSteps(openPeople, ({ page }) => page.getByRole('switch').click()),
   },
   {
     name: 'people-empty',

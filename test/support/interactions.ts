@@ -14,6 +14,11 @@ export async function openTab({ user, t }: RenderedApp, tab: string) {
   await user.press(await screen.findByRole('tab', { name: t(`common.tabs.${tab}`) }));
 }
 
+export async function chooseMenuAction(app: RenderedApp, label: string) {
+  await pressButton(app, app.t('common.more'));
+  await pressButton(app, label);
+}
+
 /** Replaces the text of the input with this label. */
 export async function fillField({ user }: RenderedApp, label: string, text: string) {
   await user.paste(await screen.findByLabelText(label), text);

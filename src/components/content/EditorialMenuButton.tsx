@@ -8,6 +8,7 @@ import { useDeleteAction } from './useDeleteAction';
 interface EditorialMenuButtonProps {
   onEdit: () => void;
   onDelete: () => Promise<unknown>;
+  deletionMessage?: string;
   otherActions?: MenuAction[];
 }
 
@@ -15,12 +16,13 @@ interface EditorialMenuButtonProps {
 export function EditorialMenuButton({
   onEdit,
   onDelete,
+  deletionMessage,
   otherActions = [],
 }: EditorialMenuButtonProps) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const runMemberAction = useMemberAction();
-  const deleteAction = useDeleteAction(onDelete);
+  const deleteAction = useDeleteAction(onDelete, deletionMessage);
   if (user?.role !== 'moderator') return null;
 
   const actions = [

@@ -18,6 +18,8 @@ export interface ContentActionOptions extends ReportTarget {
   onEdit?: () => void;
   /** Runs after the author confirms. Rejects with the request's error, as `unwrap()` does. */
   onDelete?: () => Promise<unknown>;
+  /** Replaces the confirmation's text, where a deletion removes more than the post. */
+  deletionMessage?: string;
   /** Further actions of the author, such as closing a job. */
   authorActions?: MenuAction[];
 }
@@ -28,7 +30,7 @@ export function useContentActions(options: ContentActionOptions): MenuAction[] {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const runMemberAction = useMemberAction();
-  const deleteAction = useDeleteAction(onDelete);
+  const deleteAction = useDeleteAction(onDelete, options.deletionMessage);
   const openReportSheet = useReportSheet();
   const { setBlocked, submitDecision } = useSafetyActions();
   const target = { targetType, targetId };

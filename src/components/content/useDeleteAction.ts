@@ -5,7 +5,10 @@ import { useConfirmation } from '../sheets/useConfirmation';
 import { useToast } from '../Toast';
 
 /** The menu action that runs `onDelete` after a confirmation, and rejects when it does. */
-export function useDeleteAction(onDelete: (() => Promise<unknown>) | undefined): MenuAction {
+export function useDeleteAction(
+  onDelete: (() => Promise<unknown>) | undefined,
+  message?: string,
+): MenuAction {
   const { t } = useTranslation();
   const askConfirmation = useConfirmation();
   const showToast = useToast();
@@ -13,7 +16,7 @@ export function useDeleteAction(onDelete: (() => Promise<unknown>) | undefined):
   async function confirmDeletion() {
     const isConfirmed = await askConfirmation({
       title: t('content.deletion.title'),
-      message: t('content.deletion.message'),
+      message: message ?? t('content.deletion.message'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

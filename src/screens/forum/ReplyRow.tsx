@@ -7,12 +7,12 @@ import type { Schemas } from '../../api/types';
 import { AuthorLink } from '../../components/content/Author';
 import { ContentMenuButton } from '../../components/content/ContentMenuButton';
 import { StatusTag } from '../../components/content/StatusTag';
+import { usePostCaption } from '../../components/content/usePostCaption';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { useSheet } from '../../components/sheets/SheetContext';
 import { useForm } from '../../hooks/useForm';
 import { LookupText } from '../dictionary/LookupText';
-import { usePostCaption } from './usePostCaption';
 
 type Reply = Schemas['Reply'];
 

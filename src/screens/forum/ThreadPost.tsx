@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { AuthorLink } from '../../components/content/Author';
 import { HiddenNotice } from '../../components/content/HiddenNotice';
+import { usePostCaption } from '../../components/content/usePostCaption';
 import { Divider } from '../../components/Divider';
 import { ImageGrid } from '../../components/images/ImageGrid';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Tag } from '../../components/Tag';
 import { LookupText } from '../dictionary/LookupText';
-import { usePostCaption } from './usePostCaption';
 
 export function ThreadPost({ thread }: { thread: Schemas['Thread'] }) {
   const { t } = useTranslation();

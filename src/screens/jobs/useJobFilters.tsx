@@ -68,7 +68,7 @@ export function useJobFilters() {
   }
 
   const { filters, ...state } = useFilters({
-    title: t('jobs.vacancy.filters'),
+    title: t('common.filters'),
     searchPlaceholder: t('jobs.search'),
     defaults: DEFAULT_FILTERS,
     rules: { minHourlyWageJpy: fieldRules.createJob.hourlyWageJpy },

@@ -81,7 +81,7 @@ export function useListingFilters() {
   }
 
   const { filters, ...state } = useFilters({
-    title: t('jobs.vacancy.filters'),
+    title: t('common.filters'),
     searchPlaceholder: t('market.search'),
     defaults: DEFAULT_FILTERS,
     rules: { minPrice: PRICE_RULE, maxPrice: PRICE_RULE },

@@ -73,7 +73,7 @@ export function useOrderFilters() {
   }
 
   const { filters, ...state } = useFilters({
-    title: t('jobs.vacancy.filters'),
+    title: t('common.filters'),
     searchPlaceholder: t('orders.search'),
     defaults: DEFAULT_FILTERS,
     rules: { minSalaryJpy: { ...fieldRules.createOrder.salaryJpy, isRequired: false } },

@@ -53,6 +53,7 @@ export function PlaceScreen({ route }: StaticScreenProps<{ id: string }>) {
       <SaveButton targetType="place" targetId={id} isSaved={place.isSaved} />
       <EditorialMenuButton
         onEdit={() => navigation.navigate('PlaceForm', { id })}
+        deletionMessage={t('places.deletionMessage')}
         onDelete={() => deletePlace(id).unwrap().then(navigation.goBack)}
       />
     </>

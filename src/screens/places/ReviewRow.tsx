@@ -5,10 +5,10 @@ import type { Schemas } from '../../api/types';
 import { AuthorLink } from '../../components/content/Author';
 import { ContentMenuButton } from '../../components/content/ContentMenuButton';
 import { StatusTag } from '../../components/content/StatusTag';
+import { usePostCaption } from '../../components/content/usePostCaption';
 import { Tag } from '../../components/Tag';
 import { useCurrentUser } from '../../store/hooks';
 import { LookupText } from '../dictionary/LookupText';
-import { usePostCaption } from '../forum/usePostCaption';
 import { Stars } from './Stars';
 
 export function ReviewRow({ review, onEdit }: { review: Schemas['Review']; onEdit: () => void }) {

@@ -31,7 +31,7 @@ export function createListScenarios({ path, openList, searchKey }: FilteredList)
       name: 'filter-sheet',
       async run(context) {
         await openList(context);
-        await clickButton(context, context.t('jobs.vacancy.filters'));
+        await clickButton(context, context.t('common.filters'));
       },
     },
   ];

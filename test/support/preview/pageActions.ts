@@ -1,4 +1,4 @@
-import type { ScenarioContext } from './Scenario';
+import type { Scenario, ScenarioContext } from './Scenario';
 
 /** `name` matches a part of the accessible name; the first match wins. */
 export async function clickButton({ page }: ScenarioContext, name: string | RegExp) {
@@ -15,4 +15,16 @@ export async function fillInput({ page }: ScenarioContext, label: string, text: 
 
 export async function waitForText({ page }: ScenarioContext, text: string | RegExp) {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+export type Step = Scenario['run'];
+
+export function chainSteps(...steps: Step[]): Step {
+  return async (context) => {
+    for (const step of steps) await step(context);
+  };
+}
+
+export function createClick(translationKey: string): Step {
+  return (context) => clickButton(context, context.t(translationKey));
 }

@@ -1,9 +1,8 @@
-import { runTransaction } from '../../database/transaction.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { deleteOwnContent } from '../content/deleteOwnContent.js';
 import { createOnce, idempotencyHeadersSchema } from '../content/idempotency.js';
-import { lockOwnContent } from '../content/lockContent.js';
+import { updateOwnContent } from '../content/updateOwnContent.js';
 import { threadInputSchema, threadPageSchema, threadQuerySchema, threadSchema } from './schemas.js';
 import * as queries from './threadQueries.js';
 
@@ -58,11 +57,10 @@ const updateThread = defineRoute({
   body: threadInputSchema,
   response: threadSchema,
   async handler(context) {
-    const { database, viewer, params, body } = context;
-    await runTransaction(database, async (transaction) => {
-      await lockOwnContent(transaction, context, { targetType: 'thread', targetId: params.id });
-      await queries.updateThread(transaction, { ...body, id: params.id, authorId: viewer.id });
-    });
+    const { viewer, params, body } = context;
+    await updateOwnContent(context, 'thread', (transaction) =>
+      queries.updateThread(transaction, { ...body, id: params.id, authorId: viewer.id }),
+    );
     return queries.getThread(context, params.id);
   },
 });

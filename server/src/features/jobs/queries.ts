@@ -104,16 +104,6 @@ export async function getJob(context: ViewerContext, id: string): Promise<Job> {
   };
 }
 
-/** Keeps a write that overlaps the account's deletion from storing its contact again. */
-export async function lockActiveAccount(transaction: Queryable, userId: string): Promise<void> {
-  const account = await queryOptionalRow(
-    transaction,
-    'SELECT FROM users WHERE id = $1 AND deleted_at IS NULL FOR KEY SHARE',
-    [userId],
-  );
-  requireFound(account, 'account');
-}
-
 export async function insertJob(database: Queryable, job: JobInput & Pick<Job, 'id' | 'postedBy'>) {
   await database.query(
     `INSERT INTO jobs (id, author_id, ${INPUT_COLUMNS_SQL})

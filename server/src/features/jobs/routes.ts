@@ -1,28 +1,12 @@
-import type { MemberContext } from '../../context.js';
-import type { Queryable } from '../../database/pool.js';
-import { runTransaction } from '../../database/transaction.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { deleteOwnContent } from '../content/deleteOwnContent.js';
 import { createOnce, idempotencyHeadersSchema } from '../content/idempotency.js';
-import { lockOwnContent } from '../content/lockContent.js';
+import { updateOwnContent } from '../content/updateOwnContent.js';
+import { lockActiveAccount } from '../users/lockActiveAccount.js';
 import * as queries from './queries.js';
 import { jobInputSchema, jobPageSchema, jobQuerySchema, jobSchema } from './schemas.js';
 import { vacancyStatusInputSchema } from './vacancy.js';
-
-/** Runs `update` if the viewer is the job's author, and returns the updated job. */
-async function updateOwnJob(
-  context: MemberContext & { params: { id: string } },
-  update: (transaction: Queryable, id: string) => Promise<void>,
-) {
-  const { id } = context.params;
-  await runTransaction(context.database, async (transaction) => {
-    await queries.lockActiveAccount(transaction, context.viewer.id);
-    await lockOwnContent(transaction, context, { targetType: 'job', targetId: id });
-    await update(transaction, id);
-  });
-  return queries.getJob(context, id);
-}
 
 const listJobs = defineRoute({
   method: 'get',
@@ -59,7 +43,7 @@ const createJob = defineRoute({
   async handler(context) {
     const postedBy = context.viewer.id;
     const jobId = await createOnce(context, async (transaction, id) => {
-      await queries.lockActiveAccount(transaction, postedBy);
+      await lockActiveAccount(transaction, postedBy);
       await queries.insertJob(transaction, { ...context.body, id, postedBy });
     });
     return queries.getJob(context, jobId);
@@ -75,8 +59,13 @@ const updateJob = defineRoute({
   params: idParamsSchema,
   body: jobInputSchema,
   response: jobSchema,
-  handler: (context) =>
-    updateOwnJob(context, (transaction, id) => queries.updateJob(transaction, id, context.body)),
+  async handler(context) {
+    const { id } = context.params;
+    await updateOwnContent(context, 'job', (transaction) =>
+      queries.updateJob(transaction, id, context.body),
+    );
+    return queries.getJob(context, id);
+  },
 });
 
 const setJobStatus = defineRoute({
@@ -88,10 +77,13 @@ const setJobStatus = defineRoute({
   params: idParamsSchema,
   body: vacancyStatusInputSchema,
   response: jobSchema,
-  handler: (context) =>
-    updateOwnJob(context, (transaction, id) =>
+  async handler(context) {
+    const { id } = context.params;
+    await updateOwnContent(context, 'job', (transaction) =>
       queries.updateJobStatus(transaction, id, context.body.status),
-    ),
+    );
+    return queries.getJob(context, id);
+  },
 });
 
 const deleteJob = defineRoute({

@@ -3,7 +3,7 @@ import { idParamsSchema } from '../../http/validation.js';
 import { deleteOwnContent } from '../content/deleteOwnContent.js';
 import { createOnce, idempotencyHeadersSchema } from '../content/idempotency.js';
 import { lockOwnContent } from '../content/lockContent.js';
-import { lockActiveAccount } from '../jobs/queries.js';
+import { lockActiveAccount } from '../users/lockActiveAccount.js';
 import * as queries from './listingQueries.js';
 import {
   listingInputSchema,
@@ -12,7 +12,7 @@ import {
   listingSchema,
   saleStatusInputSchema,
 } from './schemas.js';
-import { updateOwnContent } from './updateOwnContent.js';
+import { updateOwnContent } from '../content/updateOwnContent.js';
 
 const listListings = defineRoute({
   method: 'get',

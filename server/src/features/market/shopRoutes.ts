@@ -2,10 +2,10 @@ import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { deleteOwnContent } from '../content/deleteOwnContent.js';
 import { createOnce, idempotencyHeadersSchema } from '../content/idempotency.js';
-import { lockActiveAccount } from '../jobs/queries.js';
+import { lockActiveAccount } from '../users/lockActiveAccount.js';
 import { shopInputSchema, shopPageSchema, shopQuerySchema, shopSchema } from './schemas.js';
 import * as queries from './shopQueries.js';
-import { updateOwnContent } from './updateOwnContent.js';
+import { updateOwnContent } from '../content/updateOwnContent.js';
 
 const listShops = defineRoute({
   method: 'get',

@@ -4,5 +4,5 @@ import { useFormatters } from '../../hooks/useFormatters';
 export function usePostCaption(post: { createdAt: string; editedAt: string | null }): string {
   const { t } = useTranslation();
   const time = useFormatters().formatRelativeTime(post.createdAt);
-  return post.editedAt ? `${time} · ${t('forum.edited')}` : time;
+  return post.editedAt ? `${time} · ${t('content.edited')}` : time;
 }

@@ -1,9 +1,9 @@
 import type { MemberContext } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
 import { runTransaction } from '../../database/transaction.js';
-import { lockOwnContent } from '../content/lockContent.js';
-import type { TargetType } from '../content/schemas.js';
-import { lockActiveAccount } from '../jobs/queries.js';
+import { lockOwnContent } from './lockContent.js';
+import type { TargetType } from './schemas.js';
+import { lockActiveAccount } from '../users/lockActiveAccount.js';
 
 /** Runs `update` if the viewer is the author of the row `params.id` and still has an account. */
 export function updateOwnContent(
