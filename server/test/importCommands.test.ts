@@ -26,15 +26,19 @@ test('rates:import fails with the row and value of an ambiguous number', async (
   });
 });
 
-test('rates:import stores standard input, except in a dry run', async () => {
-  await runImport('importRates', RATES_CSV, '--decimal-separator=comma', '--dry-run');
-  expect(await listRates()).toEqual([]);
+test('rates:import stores standard input only with --apply', async () => {
   await runImport('importRates', RATES_CSV, '--decimal-separator=comma');
+  expect(await listRates()).toEqual([]);
+  await runImport('importRates', RATES_CSV, '--decimal-separator=comma', '--apply');
   expect(await listRates()).toMatchObject([{ code: 'USD', buyVnd: 25_520 }]);
 });
 
 test('weather:import stores standard input', async () => {
   const date = getLocalDate(new Date(), 'Asia/Tokyo');
-  await runImport('importWeather', `city,date,condition,minC,maxC\nNagoya,${date},sunny,1,9`);
+  await runImport(
+    'importWeather',
+    `city,date,condition,minC,maxC\nNagoya,${date},sunny,1,9`,
+    '--apply',
+  );
   expect((await guest.get('/weather/cities/jp-nagoya')).body.days).toMatchObject([{ date }]);
 });

@@ -10,13 +10,13 @@ import { readCsvInput } from '../csv/readCsvInput.js';
 
 /** For `parseArgs`. */
 export const CSV_OPTIONS = {
-  'dry-run': { type: 'boolean', default: false },
+  apply: { type: 'boolean', default: false },
   'decimal-separator': { type: 'string' },
   'date-order': { type: 'string' },
 } as const;
 
 export const CSV_USAGE =
-  '[<file> | -] [--dry-run] [--decimal-separator point|comma] [--date-order dmy|mdy]';
+  '[<file> | -] [--apply] [--decimal-separator point|comma] [--date-order dmy|mdy]';
 
 const CELL_ISSUE_DESCRIPTIONS = {
   invalid_number: 'not a number such as 25520, 25,520.00 or 25.520,00',
@@ -59,7 +59,12 @@ export function printPlan<Row extends { outcome: RowOutcome }>(
   for (const row of plan.rows) console.log(`${row.outcome.padEnd(9)} ${formatRow(row)}`);
 }
 
-export function printCounts(rows: { outcome: RowOutcome }[], isDryRun: boolean): void {
+export function printConclusion(isApplied: boolean): void {
+  console.log(isApplied ? 'Imported.' : 'Preview only. Run again with --apply to import.');
+}
+
+export function printCounts(rows: { outcome: RowOutcome }[], isApplied: boolean): void {
   const counts = Object.entries(countOutcomes(rows)).map(([name, count]) => `${count} ${name}`);
-  console.log(`${isDryRun ? 'Dry run, nothing stored' : 'Imported'}: ${counts.join(', ')}`);
+  console.log(counts.join(', '));
+  printConclusion(isApplied);
 }

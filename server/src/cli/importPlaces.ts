@@ -9,6 +9,7 @@ import {
 } from '../features/places/import/parsePlaceCsv.js';
 import { storePlaces } from '../features/places/import/storePlaces.js';
 import { placeCategorySchema } from '../features/places/schemas.js';
+import { printConclusion } from './csvCommand.js';
 import { runDatabaseCommand } from './runCommand.js';
 
 const PREVIEW_ROW_COUNT = 10;
@@ -50,5 +51,5 @@ await runDatabaseCommand(async (database) => {
   console.log(
     `${addedCount} new, ${updatedCount} updated, ${unchangedCount} unchanged, ${closedCount} skipped as closed`,
   );
-  console.log(isPreview ? 'Preview only. Run again with --apply to import.' : 'Imported.');
+  printConclusion(!isPreview);
 });

@@ -24,15 +24,15 @@ await runDatabaseCommand(async (database) => {
     allowPositionals: true,
     options: { ...CSV_OPTIONS, 'confirm-jumps': { type: 'boolean', default: false } },
   });
-  const { 'dry-run': isDryRun, 'confirm-jumps': isJumpConfirmed } = commandLine.values;
+  const { apply: isApplied, 'confirm-jumps': isJumpConfirmed } = commandLine.values;
   const input = await readCommandInput(commandLine, USAGE);
 
   const rows = await runTransaction(database, async (transaction) => {
     await lockQuotes(transaction);
     const plan = await planRateImport(transaction, input, systemClock.now());
     printPlan(plan, formatQuote, ISSUE_DESCRIPTIONS);
-    if (!isDryRun) await storeQuotes(transaction, plan.rows, isJumpConfirmed);
+    if (isApplied) await storeQuotes(transaction, plan.rows, isJumpConfirmed);
     return plan.rows;
   });
-  printCounts(rows, isDryRun);
+  printCounts(rows, isApplied);
 });

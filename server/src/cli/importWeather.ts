@@ -27,11 +27,11 @@ function formatForecast({ city, date, condition, minC, maxC, rainChance }: Plann
 
 await runDatabaseCommand(async (database) => {
   const commandLine = parseArgs({ allowPositionals: true, options: CSV_OPTIONS });
-  const isDryRun = commandLine.values['dry-run'];
+  const isApplied = commandLine.values.apply;
   const input = await readCommandInput(commandLine, USAGE);
 
   const plan = await planForecastImport(database, input, systemClock.now());
   printPlan(plan, formatForecast, ISSUE_DESCRIPTIONS);
-  if (!isDryRun) await storeForecasts(database, plan.rows);
-  printCounts(plan.rows, isDryRun);
+  if (isApplied) await storeForecasts(database, plan.rows);
+  printCounts(plan.rows, isApplied);
 });
