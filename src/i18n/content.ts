@@ -61,7 +61,7 @@ export const content = defineTranslations({
     unsave: '保存を解除',
     saved: '保存しました。',
     unsaved: '保存を解除しました。',
-    statuses: { hidden: '非表示中', closed: '終了', sold: '売却済み' },
+    statuses: { hidden: '非表示中', closed: '終了', sold: '売り切れ' },
     hiddenMessage: 'この内容は投稿者と運営にのみ表示されています。',
     decisions: { hide: '非表示にする', restore: '表示に戻す' },
     decided: { hide: '非表示にしました。', restore: 'この内容は表示されています。' },
@@ -98,7 +98,7 @@ export const content = defineTranslations({
     },
     ban: {
       title: '{{name}}さんのアカウントを制限しますか？',
-      message: '閲覧はできますが、投稿・レビュー・メッセージができなくなります。',
+      message: '閲覧はできますが、投稿や口コミ、メッセージの送信はできなくなります。',
       apply: 'アカウントを制限',
       lift: '制限を解除',
       applied: '{{name}}さんを制限しました。',

@@ -24,11 +24,11 @@ export const forum = defineTranslations({
       images: 'Ảnh',
     },
     replyCount: '{{count}} trả lời',
-    noReplies: 'Chưa có trả lời nào. Hãy là người đầu tiên.',
-    replyPlaceholder: 'Viết trả lời…',
+    noReplies: 'Chưa có ai trả lời. Hãy là người đầu tiên.',
+    replyPlaceholder: 'Viết câu trả lời…',
     sendReply: 'Gửi trả lời',
     replySent: 'Đã gửi trả lời.',
-    editReply: 'Sửa trả lời',
+    editReply: 'Sửa câu trả lời',
   },
   ja: {
     topics: {

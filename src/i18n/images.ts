@@ -6,7 +6,7 @@ export const images = defineTranslations({
     library: 'Chọn từ thư viện',
     camera: 'Chụp ảnh',
     remove: 'Bỏ ảnh',
-    retry: 'Tải lại ảnh',
+    retry: 'Tải ảnh lên lại',
     uploading: 'Đang tải ảnh lên',
     open: 'Xem ảnh {{position}} trên {{total}}',
     denied: 'Hasu chưa được phép dùng máy ảnh hoặc thư viện ảnh.',
@@ -22,7 +22,7 @@ export const images = defineTranslations({
     add: '写真を追加',
     library: 'ライブラリから選ぶ',
     camera: '写真を撮る',
-    remove: '写真を外す',
+    remove: '写真を削除',
     retry: '写真を再アップロード',
     uploading: '写真をアップロード中',
     open: '写真を表示（{{position}}/{{total}}）',
@@ -30,7 +30,7 @@ export const images = defineTranslations({
     unavailable: 'カメラまたは写真を開けませんでした。',
     errorCodes: {
       image_not_uploaded:
-        'アップロードが終わっていない写真があります。待つか、再試行するか、外してください。',
+        'アップロードが終わっていない写真があります。完了を待つか、再試行または削除してください。',
       image_too_large: '写真が大きすぎます。5MB以下のものを選んでください。',
       unsupported_image: 'JPEGまたはPNGの写真のみ使用できます。',
       storage_unavailable: '写真を保存できませんでした。しばらくしてからお試しください。',

@@ -46,7 +46,7 @@ export const jobs = defineTranslations({
       description: 'Ghi rõ làm gì, giờ giấc và điều kiện visa. Tin mập mờ dễ bị coi là lừa đảo.',
       workplace: 'Địa chỉ hoặc ga gần nhất',
       wage: 'Nhập lương giờ, lương tháng hoặc cả hai.',
-      contact: 'Một số điện thoại, email hoặc đường link. Ai cũng xem được.',
+      contact: 'Một số điện thoại, email hoặc liên kết. Ai cũng xem được.',
       expiresAt: 'Tin tự đóng khi hết ngày này, theo giờ Nhật Bản.',
     },
     vacancy: {
@@ -63,7 +63,7 @@ export const jobs = defineTranslations({
     },
     errorCodes: {
       wage_required: 'Hãy nhập lương giờ hoặc lương tháng.',
-      invalid_contact: 'Chỉ nhập một số điện thoại, email hoặc link web, ví dụ 090-1234-5678.',
+      invalid_contact: 'Chỉ nhập một số điện thoại, email hoặc liên kết, ví dụ 090-1234-5678.',
       date_passed: 'Ngày này đã qua. Hãy chọn từ hôm nay trở đi.',
     },
   },

@@ -8,7 +8,7 @@ export const library = defineTranslations({
       review: 'Đánh giá',
       job: 'Việc làm',
       shop: 'Cửa hàng',
-      listing: 'Tin bán hàng',
+      listing: 'Tin rao',
       message: 'Tin nhắn',
       member: 'Thành viên',
       place: 'Địa điểm',
@@ -29,7 +29,7 @@ export const library = defineTranslations({
     types: {
       thread: '投稿',
       reply: '返信',
-      review: 'レビュー',
+      review: '口コミ',
       job: '求人',
       shop: 'ショップ',
       listing: '出品',
@@ -46,6 +46,6 @@ export const library = defineTranslations({
     noSaved: '保存した項目はありません',
     noSavedHint: '投稿や求人、スポット、ニュースのブックマークをタップすると、ここに表示されます。',
     noPosts: 'まだ投稿がありません',
-    noPostsHint: 'あなたの投稿、返信、レビュー、出品がここに表示されます。',
+    noPostsHint: 'あなたの投稿、返信、口コミ、出品がここに表示されます。',
   },
 });

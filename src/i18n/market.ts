@@ -15,13 +15,13 @@ export const market = defineTranslations({
     units: { JPY: 'yên', VND: '₫' },
     statuses: { sold: 'Đã bán', closed: 'Ngừng bán', hidden: 'Đang bị ẩn' },
     changeStatus: { sold: 'Đánh dấu đã bán', active: 'Bán lại' },
-    statusChanged: { sold: 'Đã đánh dấu là đã bán.', active: 'Tin đã được bán lại.' },
+    statusChanged: { sold: 'Đã đánh dấu là đã bán.', active: 'Đã đăng bán lại.' },
     seller: 'Người bán',
     messageSeller: 'Nhắn tin cho người bán',
     safetyNote:
       'Hasu không có thanh toán trong ứng dụng. Đừng chuyển tiền trước: hãy gặp ở nơi đông người, xem hàng rồi mới trả tiền.',
     newListing: { classified: 'Đăng tin', item: 'Thêm hàng' },
-    editListing: 'Sửa tin',
+    editListing: 'Sửa tin rao',
     publish: 'Đăng bán',
     fields: {
       photoUrls: 'Ảnh',
@@ -71,11 +71,11 @@ export const market = defineTranslations({
     errorCodes: {
       price_required: 'Hãy nhập giá bằng yên hoặc đồng. Nhập 0 nếu tặng miễn phí.',
       price_range_reversed: 'Giá này phải bằng hoặc cao hơn “Giá từ”.',
-      shop_exists: 'Bạn đã có một cửa hàng. Hãy mở nó trong mục Chợ.',
+      shop_exists: 'Bạn đã có một cửa hàng. Hãy vào mục Chợ để xem.',
     },
   },
   ja: {
-    title: 'マーケット',
+    title: 'フリマ',
     kinds: { classified: '売ります', item: 'ショップ' },
     search: 'ほしいものを検索',
     empty: { classified: 'まだ出品がありません', item: '販売中の商品はありません' },
@@ -86,9 +86,9 @@ export const market = defineTranslations({
     free: '無料',
     currencies: { JPY: '円', VND: 'ドン' },
     units: { JPY: '円', VND: '₫' },
-    statuses: { sold: '売却済み', closed: '出品終了', hidden: '非表示中' },
-    changeStatus: { sold: '売却済みにする', active: '販売を再開' },
-    statusChanged: { sold: '売却済みにしました。', active: '販売を再開しました。' },
+    statuses: { sold: '売り切れ', closed: '出品終了', hidden: '非表示中' },
+    changeStatus: { sold: '売り切れにする', active: '販売を再開' },
+    statusChanged: { sold: '売り切れにしました。', active: '販売を再開しました。' },
     seller: '出品者',
     messageSeller: '出品者にメッセージ',
     safetyNote:
@@ -107,7 +107,7 @@ export const market = defineTranslations({
     hints: {
       photoUrls: '1枚目の写真が一覧に表示されます。',
       title: '例：自転車 26インチ かご付き',
-      price: '円とドンのどちらか、または両方を入力します。無料で譲る場合は0です。',
+      price: '円とドンのどちらか、または両方を入力します。無料で譲る場合は0と入力してください。',
       description: '状態、サイズ、受け渡し方法など。',
     },
     filters: {
@@ -142,9 +142,9 @@ export const market = defineTranslations({
       descriptionHint: '扱う商品や配送方法など。誰でも閲覧できます。',
     },
     errorCodes: {
-      price_required: '円またはドンで価格を入力してください。無料の場合は0です。',
+      price_required: '円またはドンで価格を入力してください（無料の場合は0）。',
       price_range_reversed: '下限以上の金額を入力してください。',
-      shop_exists: 'すでにショップをお持ちです。マーケットから開けます。',
+      shop_exists: 'すでにショップをお持ちです。フリマから開けます。',
     },
   },
 });

@@ -50,7 +50,7 @@ export const moderation = defineTranslations({
     sections: {
       community: 'コミュニティ',
       data: '為替と天気',
-      publishing: '新しく公開',
+      publishing: '新規作成',
     },
     screens: {
       ReportQueue: '未対応の通報',
@@ -58,7 +58,7 @@ export const moderation = defineTranslations({
       BannedMembers: '制限中のアカウント',
       ActionLog: '操作履歴',
       Freshness: '更新が必要なデータ',
-      RateEditor: '為替を入力',
+      RateEditor: '為替レートを入力',
       ForecastEditor: '天気予報を入力',
       ArticleForm: 'ニュースを書く',
       VideoForm: 'レッスン動画を追加',
@@ -83,8 +83,8 @@ export const moderation = defineTranslations({
       dismiss: '通報を却下',
       ban: '制限',
       unban: '制限解除',
-      accept: '採用',
-      reject: '見送り',
+      accept: '承認',
+      reject: '却下',
       create: '追加',
       update: '編集',
       delete: '削除',

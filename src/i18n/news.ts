@@ -12,7 +12,7 @@ export const news = defineTranslations({
     },
     empty: 'Chưa có tin nào',
     emptyHint: 'Tin về cộng đồng, đời sống, văn hóa và ẩm thực ở Nhật sẽ hiện tại đây.',
-    edit: 'Sửa tin',
+    edit: 'Sửa tin tức',
     publish: 'Đăng tin',
     preview: 'Xem trước',
     fields: {

@@ -15,16 +15,16 @@ export const people = defineTranslations({
       title: 'Cho người khác thấy tôi',
       on: 'Thành viên khác thấy bạn trong danh sách này.',
       off: 'Bạn đang ẩn. Vị trí của bạn không được lưu.',
-      optedOut: 'Bạn đã ẩn và vị trí đã được xóa.',
+      optedOut: 'Đã tắt hiển thị và xóa vị trí của bạn.',
     },
     consent: {
-      title: 'Trước khi bạn hiển thị',
+      title: 'Trước khi bật hiển thị',
       audience:
         'Chỉ thành viên đã đăng nhập thấy tên, ảnh, thành phố của bạn và khoảng cách tính theo km.',
       rounding:
         'Vị trí được làm tròn đến khoảng 1 km rồi mới lưu, và chỉ cập nhật khi bạn mở trang này. Người khác có thể đoán ra khu vực bạn ở, nhưng không thấy địa chỉ.',
       blocking:
-        'Người bạn đã chặn không thấy bạn. Tài khoản bị hạn chế hoặc đã xóa không xuất hiện.',
+        'Những người bị bạn chặn sẽ không thấy bạn. Tài khoản bị hạn chế hoặc đã xóa không xuất hiện.',
       erasure: 'Bạn có thể tắt bất cứ lúc nào. Vị trí đã lưu sẽ bị xóa ngay.',
       confirm: 'Đồng ý và hiển thị',
     },
@@ -49,7 +49,7 @@ export const people = defineTranslations({
       title: '表示する前にご確認ください',
       audience: 'ログイン中のメンバーにだけ、名前、写真、都市、km単位の距離が表示されます。',
       rounding:
-        '位置は約1 km単位に丸めて保存され、この画面を開いたときだけ更新されます。おおよその地域は推測できますが、住所は伝わりません。',
+        '位置は約1 km単位に丸めて保存され、この画面を開いたときだけ更新されます。おおよその地域を推測される可能性はありますが、住所は伝わりません。',
       blocking:
         'ブロックした相手には表示されません。制限中や削除済みのアカウントも表示されません。',
       erasure: 'いつでもオフにできます。保存された位置はすぐに削除されます。',

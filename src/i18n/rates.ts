@@ -18,7 +18,7 @@ export const rates = defineTranslations({
     emptyHint: 'Tỷ giá yên, ngoại tệ và giá vàng sẽ hiện ở đây ngay khi được cập nhật.',
     reload: 'Tải lại',
     strip: {
-      JPY: '1 Yên',
+      JPY: '1 yên',
       USD: '1 USD',
       GOLD_SJC: 'Vàng SJC, mua/bán',
       goldPrices: '{{buy}} / {{sell}} tr',
@@ -95,7 +95,7 @@ export const rates = defineTranslations({
       unknown_rate_code: 'Không có mã này. Ví dụ: JPY, USD, GOLD_SJC, GOLD_RING.',
       invalid_price: 'Hãy nhập giá lớn hơn 0 và dưới 10 tỷ, ví dụ 168,42.',
       sell_below_buy: 'Giá bán không được thấp hơn giá mua.',
-      spread_too_wide: 'Giá bán cao hơn gấp đôi giá mua. Hãy kiểm tra dấu chấm, dấu phẩy.',
+      spread_too_wide: 'Giá bán cao hơn hai lần giá mua. Hãy kiểm tra dấu chấm, dấu phẩy.',
       unconfirmed_jump: 'Giá thay đổi hơn 20% và chưa được xác nhận nên chưa lưu.',
     },
   },

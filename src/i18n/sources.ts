@@ -25,7 +25,7 @@ export const sources = defineTranslations({
     uses: {
       jmdict: '見出し語、読み、英語の語義',
       kanjidic: '漢字の読みと画数',
-      kanjivg: '書き順',
+      kanjivg: '筆順',
       wordfreq: '単語の使用頻度',
       geonames: '都市名と座標',
       naturalEarth: '地図の海岸線',

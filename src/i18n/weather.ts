@@ -110,7 +110,7 @@ export const weather = defineTranslations({
       submit: 'この日を保存',
       stored: '{{date}}の予報を保存しました',
       csvHint: '1行目は列名（city, date, condition, minC, maxC、任意でrainChance）です。',
-      skipped: '過ぎた日か、より新しい予報があります',
+      skipped: '過去の日付か、より新しい予報が登録済みです',
     },
     errorCodes: {
       unknown_city: 'この都市はリストにありません。',
@@ -121,7 +121,7 @@ export const weather = defineTranslations({
       invalid_percentage: '0〜100の整数で入力してください。',
       max_below_min: '最高気温は最低気温以上にしてください。',
       too_far_ahead: '16日先までの予報のみ登録できます。',
-      past_day: 'この日は現地ですでに過ぎています。',
+      past_day: '現地時間では過去の日付です。',
     },
   },
 });

@@ -13,8 +13,8 @@ export const words = defineTranslations({
     otherLevel: 'Khác',
     sort: 'Sắp xếp',
     orders: {
-      newest: 'Mới lưu trước',
-      oldest: 'Lưu lâu nhất trước',
+      newest: 'Mới nhất',
+      oldest: 'Cũ nhất',
       reading: 'Theo bảng chữ kana',
       level: 'Từ dễ đến khó',
     },
