@@ -24,20 +24,21 @@ const summarySchema = z.looseObject({
   meaningsVi: z.array(z.string()),
 });
 
-const lookupsSchema = z.array(
-  z.looseObject({
-    query: z.string(),
-    direction: z.enum(['ja-vi', 'vi-ja']),
-    items: z.array(summarySchema.extend({ match: z.looseObject({ type: z.string() }) })),
-  }),
-);
+const lookupSchema = z.looseObject({
+  query: z.string(),
+  direction: z.enum(['ja-vi', 'vi-ja']),
+  items: z.array(summarySchema.extend({ match: z.looseObject({ type: z.string() }) })),
+});
+
+const entrySchema = summarySchema.extend({ senses: z.array(z.object({ number: z.number() })) });
 
 const savedWordsSchema = z.array(summarySchema.extend({ savedAt: z.string(), dueAt: z.string() }));
 
-/** The newest comes first. */
+/** The newest comes first. A corrupt lookup is left out. */
 export function readRecentLookups(storage: KeyValueStorage): RecentLookup[] {
   const json = readJson(storage, RECENT_LOOKUPS_KEY);
-  return lookupsSchema.safeParse(json).success ? (json as RecentLookup[]) : [];
+  const lookups: unknown[] = Array.isArray(json) ? json : [];
+  return lookups.filter((lookup): lookup is RecentLookup => lookupSchema.safeParse(lookup).success);
 }
 
 export function writeRecentLookups(storage: KeyValueStorage, lookups: RecentLookup[]): void {
@@ -68,6 +69,11 @@ export function writeSavedWords(storage: KeyValueStorage, words: SavedWord[]): v
 export const getEntryKey = ({ appVersion }: DeviceServices, id: string) =>
   `${ENTRY_KEY_PREFIX}${appVersion}:${id}`;
 
+/** Removes a corrupt entry, so that the next download replaces it. */
 export function readOfflineEntry(services: DeviceServices, id: string): Entry | undefined {
-  return readJson(services.storage, getEntryKey(services, id)) as Entry | undefined;
+  const key = getEntryKey(services, id);
+  const json = readJson(services.storage, key);
+  if (entrySchema.safeParse(json).success) return json as Entry;
+  services.storage.remove(key);
+  return undefined;
 }

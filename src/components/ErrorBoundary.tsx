@@ -31,6 +31,11 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasFailed: bo
     return { hasFailed: true };
   }
 
+  /** A failure at start is retried once without the user, who has no screen to lose yet. */
+  override componentDidMount() {
+    if (this.state.hasFailed) this.restart();
+  }
+
   private restart = () => {
     this.props.onReset();
     this.setState({ hasFailed: false });

@@ -15,15 +15,27 @@ const draftSchema = z.object({
   values: z.record(z.string(), z.unknown()),
   idempotencyKey: z.string().nullable(),
 });
+const listSchema = z.array(z.union([z.string(), z.object({})]));
 
-/** Fields that the stored draft lacks, such as those of a later release, take their initial value. */
+/** A choice is null while nothing is selected, so null on either side says nothing about the type. */
+function hasSameType(value: unknown, initialValue: unknown): boolean {
+  if (Array.isArray(initialValue)) return listSchema.safeParse(value).success;
+  if (initialValue === '') return typeof value === 'string';
+  return value === null || initialValue === null || typeof value === typeof initialValue;
+}
+
+/** A field that the stored draft lacks, or holds with another type, takes its initial value. */
 export function readDraft<Values extends object>(
   storage: KeyValueStorage,
   key: string,
   initialValues: Values,
 ): Draft<Values> | undefined {
   const { data: draft } = draftSchema.safeParse(readJson(storage, DRAFT_PREFIX + key));
-  return draft && { ...draft, values: { ...initialValues, ...draft.values } };
+  if (!draft) return undefined;
+  const intactFields = Object.entries(draft.values).filter(([name, value]) =>
+    hasSameType(value, initialValues[name as keyof Values] ?? null),
+  );
+  return { ...draft, values: { ...initialValues, ...Object.fromEntries(intactFields) } };
 }
 
 export function writeDraft(storage: KeyValueStorage, key: string, draft: Draft<object>): void {

@@ -13,10 +13,15 @@ interface PersistedState {
   session: SessionState;
 }
 
-/** The rest of the user is refreshed from the server at start. */
+/** The fields that screens render before the user is refreshed from the server. */
 const storedSessionSchema = z.object({
   token: z.string(),
-  user: z.looseObject({ id: z.string() }),
+  user: z.looseObject({
+    id: z.string(),
+    displayName: z.string(),
+    email: z.string(),
+    avatarUrl: z.string().nullish(),
+  }),
 });
 
 export function readPersistedState({ storage, systemLanguage }: DeviceServices): PersistedState {

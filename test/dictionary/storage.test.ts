@@ -1,5 +1,10 @@
-import { addRecentLookup, readRecentLookups } from '../../src/api/dictionaryStorage';
-import { createMemoryStorage } from '../support/createTestServices';
+import {
+  addRecentLookup,
+  getEntryKey,
+  readOfflineEntry,
+  readRecentLookups,
+} from '../../src/api/dictionaryStorage';
+import { createMemoryStorage, createTestServices } from '../support/createTestServices';
 
 const item = { id: 'a', word: '水', reading: 'みず', meaningsVi: [], match: { type: 'exact' } };
 
@@ -22,4 +27,17 @@ it('moves a repeated lookup to the top', () => {
 
 it('reads a corrupt history as empty', () => {
   expect(readRecentLookups(createMemoryStorage({ recentLookups: '[{"query":1}]' }))).toEqual([]);
+});
+
+it('keeps the intact lookups beside a corrupt one', () => {
+  const lookup = { query: '水', direction: 'ja-vi', items: [item] };
+  const storage = createMemoryStorage({ recentLookups: JSON.stringify([{ query: 1 }, lookup]) });
+  expect(readRecentLookups(storage)).toEqual([lookup]);
+});
+
+it('removes a corrupt offline entry, so that it is downloaded again', () => {
+  const services = createTestServices();
+  services.storage.set(getEntryKey(services, 'a'), '{"id":"a"}');
+  expect(readOfflineEntry(services, 'a')).toBeUndefined();
+  expect(services.storage.getAllKeys()).toEqual([]);
 });
