@@ -25,7 +25,8 @@ export function SwitchRow({ title, description, value, onChange, isDisabled }: S
         )}
       </View>
       <Switch
-        aria-label={title}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={title}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}

@@ -17,6 +17,12 @@ import { InsideSheetContext } from './SheetContext';
 export const SHEET_ANIMATION_MS = 220;
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
 const TALL_SNAP_POINTS = ['92%'];
+const CLOSED_INDEX = -1;
+
+const styles = StyleSheet.create({
+  open: { pointerEvents: 'box-none' },
+  closing: { pointerEvents: 'none' },
+});
 
 interface SheetProps {
   title?: string;
@@ -50,10 +56,17 @@ export function Sheet({ title, isTall = false, isClosing, onDismiss, children }:
     return () => subscription.remove();
   }, [isClosing, onDismiss]);
 
+  // The library skips onClose when a keyboard or height change interrupts the closing animation.
+  function dismissWhenClosing(_fromIndex: number, toIndex: number) {
+    if (toIndex === CLOSED_INDEX) onDismiss();
+  }
+
   return (
     <View
+      collapsable={false}
       aria-hidden={isClosing}
-      style={[StyleSheet.absoluteFill, { pointerEvents: isClosing ? 'none' : 'auto' }]}
+      onAccessibilityEscape={onDismiss}
+      style={[StyleSheet.absoluteFill, isClosing ? styles.closing : styles.open]}
     >
       <BottomSheet
         ref={sheetRef}
@@ -67,6 +80,7 @@ export function Sheet({ title, isTall = false, isClosing, onDismiss, children }:
         backdropComponent={Backdrop}
         backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radii.sheet }}
         handleIndicatorStyle={{ backgroundColor: colors.border, width: 40 }}
+        onAnimate={dismissWhenClosing}
         onClose={onDismiss}
       >
         <BottomSheetScrollView

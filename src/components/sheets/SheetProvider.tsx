@@ -62,7 +62,8 @@ export function SheetOutlet({ children }: { children: ReactNode }) {
   const isCovered = entries.some((entry) => !entry.isClosing);
   return (
     <>
-      <View className="flex-1" aria-hidden={isCovered}>
+      {/* Otherwise aria-hidden toggles view flattening, which detaches every native screen. */}
+      <View collapsable={false} className="flex-1" aria-hidden={isCovered}>
         {children}
       </View>
       {entries.map(({ id, dismiss, content, ...props }) => (

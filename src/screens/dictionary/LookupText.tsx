@@ -12,6 +12,9 @@ import { useOpenWord } from './useOpenWord';
 /** Underlines would clutter a text with a larger share of Japanese. */
 const MAX_UNDERLINED_SHARE = 0.5;
 
+/** Without a long-press handler, the press that selects text also calls `onPress`. */
+function ignoreLongPress() {}
+
 /** Users' text in which a tap on Japanese opens the dictionary in a sheet. */
 export function LookupText({ children, ...props }: TextProps & { children: string }) {
   const { t } = useTranslation();
@@ -39,6 +42,7 @@ export function LookupText({ children, ...props }: TextProps & { children: strin
             key={index}
             role="link"
             onPress={() => lookUpText(text)}
+            onLongPress={ignoreLongPress}
             style={{
               textDecorationLine: isUnderlined ? 'underline' : 'none',
               textDecorationStyle: 'dotted',

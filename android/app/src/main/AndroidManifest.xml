@@ -4,7 +4,8 @@
   <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
   <!-- The system camera and photo picker need no permission. Declaring CAMERA would require one. -->
 
-  <!-- The location permissions would otherwise make location hardware mandatory. -->
+  <!-- The location permissions and the fixed orientation would otherwise make these mandatory. -->
+  <uses-feature android:name="android.hardware.screen.portrait" android:required="false" />
   <uses-feature android:name="android.hardware.location" android:required="false" />
 
   <application
@@ -22,6 +23,7 @@
       android:label="@string/app_name"
       android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
       android:launchMode="singleTask"
+      android:screenOrientation="portrait"
       android:windowSoftInputMode="adjustResize"
       android:exported="true"
       android:theme="@style/BootTheme">

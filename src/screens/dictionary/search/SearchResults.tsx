@@ -49,7 +49,7 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
     return <ErrorState error={error} onRetry={refetch} />;
   }
   return (
-    <View className="flex-1" style={{ opacity: isFaded ? 0.5 : 1 }}>
+    <View collapsable={false} className="flex-1" style={{ opacity: isFaded ? 0.5 : 1 }}>
       {error && (
         <StaleContentNotice
           error={error}
