@@ -14,8 +14,10 @@ CREATE TABLE labour_orders (
   open_through date NOT NULL
     GENERATED ALWAYS AS (CASE WHEN closed THEN '-infinity' ELSE deadline END) STORED,
   search_vector tsvector NOT NULL,
+  created_by uuid REFERENCES users,
   created_at timestamptz NOT NULL DEFAULT now()
 );
+CREATE INDEX ON labour_orders (created_by);
 CREATE INDEX ON labour_orders (deadline, id);
 CREATE INDEX ON labour_orders (open_through);
 CREATE INDEX ON labour_orders (place_id, deadline, id);

@@ -146,3 +146,10 @@ test('a ban stays on the email after the account is deleted', async () => {
   const { body } = await verifyCode(await requestCode(member.email));
   expect(body.user.banned).toBe(true);
 });
+
+test('requests during the cooldown do not use up the hourly limit', async () => {
+  const { email } = await requestCode();
+  for (let count = 0; count < 11; count++) await postCode(email).expect(429);
+  clock.advance(MINUTE_MS);
+  await postCode(email).expect(200);
+});

@@ -11,6 +11,10 @@ test.each([
   ['+81 (0)90-1234-5678', 'tel:+819012345678'],
   ['\u202a+84 90 123 4567\u202c', 'tel:+84901234567'],
   ['TEL：090−1234−5678', 'tel:09012345678'],
+  ['Zalo: 0912345678', 'tel:0912345678'],
+  ['TEL 03-1234-5678', 'tel:0312345678'],
+  ['090-1234-5678 (Lan)', 'tel:09012345678'],
+  ['example.jp', 'https://example.jp/'],
   ['saiyo+vn@hasu.example', 'mailto:saiyo+vn@hasu.example'],
   ['ｓａｉｙｏ＠ｈａｓｕ．ｅｘａｍｐｌｅ', 'mailto:saiyo@hasu.example'],
   ['mailto:saiyo@hasu.example', 'mailto:saiyo@hasu.example'],
@@ -47,4 +51,8 @@ test('gives only tel, mailto, http and https URLs', () => {
     expect(link === null || /^(tel|mailto|https?):/.test(link.url)).toBe(true);
   });
   fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test('does not read a chat handle as a web address', () => {
+  expect(parseContact('lan.nguyen')).toBeNull();
 });

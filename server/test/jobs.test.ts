@@ -136,6 +136,7 @@ test('deleting an account closes its jobs and erases their contact', async () =>
   await member.api.delete('/me').expect(204);
   expect(await getJob(job)).toMatchObject({
     status: 'closed',
+    description: '',
     contact: null,
     contactLink: null,
     author: { isDeleted: true },

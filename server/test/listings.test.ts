@@ -144,3 +144,15 @@ test("a deleted account's listing closes, stays readable and leaves the list", a
   });
   expect(await listAllIds(guest, '/listings')).toEqual([]);
 });
+
+test('a missing price is reported beside the errors of other fields', async () => {
+  const { body } = await seller.api.post('/listings').send({ title: 'Xe đạp' }).expect(400);
+  expect(body.fieldErrors).toEqual({ cityId: 'required', priceJpy: 'price_required' });
+});
+
+test("deleting an account erases its listings' descriptions", async () => {
+  const member = await createMember();
+  const listing = await createListing(member, { description: 'Zalo 0912345678' });
+  await member.api.delete('/me').expect(204);
+  expect(await getListing(listing)).toMatchObject({ description: '' });
+});

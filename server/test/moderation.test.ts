@@ -157,3 +157,21 @@ describe('bans', () => {
     await moderator.api.put(`/moderation/bans/${moderator.id}`).expect(403);
   });
 });
+
+test('deleting a reported post puts its author in the queue, with the text', async () => {
+  const scammer = await createMember();
+  const thread = await createThread(scammer, { body: 'Đặt cọc 5 man' });
+  await reportByAll('thread', thread.id);
+  await scammer.api.delete(`/threads/${thread.id}`).expect(204);
+
+  const queue = await listAllItems(moderator.api, '/moderation/reports');
+  const { reports } = queue.find(({ target }) => target.targetId === scammer.id);
+  expect(reports[0].note).toContain('Đặt cọc 5 man');
+});
+
+test('a moderator, but no guest, learns that a profile is hidden', async () => {
+  const { id } = await createMember();
+  await postDecision(moderator, 'hide', 'member', id).expect(204);
+  expect((await moderator.api.get(`/users/${id}`)).body.isHidden).toBe(true);
+  expect((await guest.get(`/users/${id}`)).body.isHidden).toBe(false);
+});

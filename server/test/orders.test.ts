@@ -100,3 +100,8 @@ test('logs each write of an order', async () => {
   const actions = await listAllItems(moderator.api, '/moderation/actions');
   expect(actions.map(({ action }) => action)).toEqual(['delete', 'update', 'update', 'create']);
 });
+
+test("an order is listed in its moderator's posts", async () => {
+  const order = await createOrder(moderator);
+  expect(await listAllIds(moderator.api, '/me/posts')).toEqual([order.id]);
+});

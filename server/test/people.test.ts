@@ -90,3 +90,10 @@ test.each([
   await applyChange(member, viewer);
   expect(await listAllIds(viewer.api, '/people', SHINJUKU)).toEqual([]);
 });
+
+test("a ban erases the member's position", async () => {
+  const member = await createDiscoverableMember(SHINJUKU);
+  const moderator = await createMember({ role: 'moderator' });
+  await moderator.api.put(`/moderation/bans/${member.id}`).expect(204);
+  expect(await getStoredPosition(member)).toEqual(NO_POSITION);
+});

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { grantModeratorRole } from '../src/features/users/queries.js';
+import { updateRole } from '../src/features/users/queries.js';
 import { createThread, uploadImage } from './support/fixtures.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -69,7 +69,7 @@ describe('profile', () => {
     const { email, needsDisplayName, discoverable, ...publicFields } = user;
     await guest
       .get(`/users/${user.id}`)
-      .expect(200, { ...publicFields, banned: null, isBlocked: false });
+      .expect(200, { ...publicFields, banned: null, isBlocked: false, isHidden: false });
   });
 });
 
@@ -124,6 +124,17 @@ describe('account deletion', () => {
 
 test('granting the moderator role opens the report queue', async () => {
   const member = await createMember();
-  await grantModeratorRole(database, member.email);
+  await updateRole(database, member.email, 'moderator');
   await member.api.get('/moderation/reports').expect(200);
+});
+
+test('revoking the moderator role closes the report queue to an open session', async () => {
+  const moderator = await createMember({ role: 'moderator' });
+  await updateRole(database, moderator.email, 'member');
+  await moderator.api.get('/moderation/reports').expect(403);
+});
+
+test.each(['\u200b\u200b', 'Deleted user'])('refuses the display name %j', async (displayName) => {
+  const { api } = await createMember();
+  await api.put('/me').send({ displayName }).expect(400);
 });

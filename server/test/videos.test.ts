@@ -10,7 +10,7 @@ const ID = 'aB3_x-9Yz01';
 function postVideo(fields = {}) {
   return moderator.api
     .post('/videos')
-    .send({ title: 'Bài học số một', level: 'N5', url: ID, ...fields });
+    .send({ title: 'Bài học số một', level: 'N5', videoId: ID, ...fields });
 }
 
 test.each([
@@ -18,6 +18,8 @@ test.each([
   `https://www.youtube.com/watch?v=${ID}`,
   `https://m.youtube.com/watch?app=desktop&v=${ID}&list=PL1&t=42s#comments`,
   `https://youtu.be/${ID}?si=abcdef`,
+  `https://youtu.be/${ID}&t=10`,
+  `Xem https://youtu.be/${ID}.`,
   `youtube.com/shorts/${ID}?feature=share`,
   `HTTPS://WWW.YOUTUBE.COM/live/${ID}/`,
   `https://www.youtube-nocookie.com/embed/${ID}?start=3`,
@@ -39,13 +41,13 @@ test.each([
 });
 
 test('a pasted link is stored as its video id', async () => {
-  const { body } = await postVideo({ url: ` https://youtu.be/${ID}?t=5\n` }).expect(201);
+  const { body } = await postVideo({ videoId: ` https://youtu.be/${ID}?t=5\n` }).expect(201);
   expect(body.videoId).toBe(ID);
 });
 
-test('a link without a video is an error on the url field', async () => {
-  const { body } = await postVideo({ url: 'https://example.com/video' }).expect(400);
-  expect(body.fieldErrors).toEqual({ url: 'not_a_video_link' });
+test('a link without a video is an error on the videoId field', async () => {
+  const { body } = await postVideo({ videoId: 'https://example.com/video' }).expect(400);
+  expect(body.fieldErrors).toEqual({ videoId: 'not_a_video_link' });
 });
 
 test('a level lists its videos newest first', async () => {

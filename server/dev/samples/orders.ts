@@ -102,6 +102,7 @@ export async function seedOrders(context: SampleContext): Promise<void> {
     await insertOrder(context.database, {
       ...order,
       id: randomUUID(),
+      moderatorId: context.accountIds.moderator,
       deadline: getRelativeDate(context, daysLeft),
       placeId: companyIndex === undefined ? null : companies[companyIndex]?.id,
     });

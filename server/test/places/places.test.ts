@@ -152,3 +152,20 @@ test('a saved place appears in Saved', async () => {
   expect(await listAllIds(api, '/me/saved')).toEqual([id]);
   expect((await api.get(`/places/${id}`)).body.isSaved).toBe(true);
 });
+
+test('the station with the exact name comes first, and only once', async () => {
+  const station = {
+    category: 'station',
+    country: 'JP',
+    address: '東京都',
+    lat: 35.68,
+    lng: 139.76,
+  };
+  for (const name of ['お台場', '東京', '上野']) await createPlace(moderator, { ...station, name });
+  expect(await listNames({ q: '東京', limit: 1 })).toEqual(['東京', 'お台場', '上野']);
+});
+
+test.each(['ho chi minh', 'sai gon', 'tphcm'])('"%s" finds an address in TP.HCM', async (q) => {
+  await createPlace(moderator, { name: 'Sen', address: 'Quận 1, TP.HCM', lat: 10.78, lng: 106.7 });
+  expect(await listNames({ q })).toEqual(['Sen']);
+});

@@ -52,7 +52,7 @@ export function JobDetails({ job }: { job: Schemas['Job'] }) {
         message={t('jobs.scamWarning')}
         className="mx-4 mt-2"
       />
-      <SectionTitle title={t('jobs.fields.description')} />
+      {job.description !== '' && <SectionTitle title={t('jobs.fields.description')} />}
       <View className="gap-4 px-4">
         <LookupText variant="prose">{job.description}</LookupText>
         <AuthorLink author={job.author} caption={caption} />

@@ -9,20 +9,27 @@ import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { RowsSkeleton } from '../../components/states/Skeleton';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useCurrentUser } from '../../store/hooks';
 import { ContentRow } from './ContentRow';
 import { TypeFilter } from './TypeFilter';
 
 const TYPES = ['thread', 'reply', 'review', 'job', 'listing', 'shop'] as const;
+const MODERATOR_TYPES = [...TYPES, 'order'] as const;
 
 export function MyPostsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isModerator = useCurrentUser()?.role === 'moderator';
   const [targetType, setTargetType] = useState<Schemas['PostType']>();
   const query = usePagedQuery(['myPosts', targetType], useListMyPostsInfiniteQuery({ targetType }));
 
   return (
     <Screen title={t('me.rows.MyPosts')}>
-      <TypeFilter types={TYPES} value={targetType} onChange={setTargetType} />
+      <TypeFilter
+        types={isModerator ? MODERATOR_TYPES : TYPES}
+        value={targetType}
+        onChange={setTargetType}
+      />
       <PagedList
         query={query}
         getKey={(item) => item.targetId}

@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import Eye from 'lucide-react-native/icons/eye';
 import Flag from 'lucide-react-native/icons/flag';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ export function ProfileMenuButton({ profile }: { profile: Schemas['Profile'] }) 
   const user = useCurrentUser();
   const runMemberAction = useMemberAction();
   const openReportSheet = useReportSheet();
-  const { setBlocked, setBanned } = useSafetyActions();
+  const { setBlocked, setBanned, submitDecision } = useSafetyActions();
 
   const actions: MenuAction[] = [
     {
@@ -35,6 +36,14 @@ export function ProfileMenuButton({ profile }: { profile: Schemas['Profile'] }) 
       icon: Ban,
       isDestructive: !profile.banned,
       onPress: () => runMemberAction(() => setBanned(profile, !profile.banned)),
+    });
+  }
+  if (profile.isHidden) {
+    const target = { targetType: 'member', targetId: profile.id } as const;
+    actions.push({
+      label: t('content.decisions.restore'),
+      icon: Eye,
+      onPress: () => runMemberAction(() => submitDecision(target, 'restore')),
     });
   }
   return <ActionMenuButton actions={actions} />;

@@ -9,6 +9,7 @@ import { useGetProfileQuery } from '../../api/account';
 import type { Schemas } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { HiddenNotice } from '../../components/content/HiddenNotice';
 import { DetailRow } from '../../components/DetailRow';
 import { Divider } from '../../components/Divider';
 import { Notice } from '../../components/Notice';
@@ -63,6 +64,7 @@ function ProfileDetails({ profile }: { profile: Schemas['Profile'] }) {
   return (
     <>
       <View className="gap-5 px-4 pb-5">
+        {profile.isHidden && <HiddenNotice />}
         <View className="items-center gap-2">
           <Avatar name={profile.displayName} imageUrl={profile.avatarUrl} size={96} />
           <Text role="heading" variant="screenTitle" className="text-center">

@@ -48,7 +48,7 @@ export function PlaceDetails({ place }: { place: Schemas['Place'] }) {
           icon={Phone}
           label={t('places.fields.phone')}
           value={phone}
-          onPress={() => openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+          onPress={() => openUrl(`tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`)}
         />
       )}
       {website !== null && (

@@ -25,7 +25,7 @@ export function VideoFormScreen({
   const form = useForm({
     draftKey: `video:${video?.id ?? 'new'}`,
     initialValues: {
-      url: video ? buildWatchUrl(video.videoId) : '',
+      videoId: video ? buildWatchUrl(video.videoId) : '',
       title: video?.title ?? '',
       level: video?.level ?? 'N5',
       description: video?.description ?? '',
@@ -43,7 +43,7 @@ export function VideoFormScreen({
     <Screen title={t(video ? 'videos.edit' : 'moderation.screens.VideoForm')}>
       <FormBody form={form} submitLabel={t(video ? 'common.saveChanges' : 'videos.publish')}>
         <TextField
-          {...form.getField('url')}
+          {...form.getField('videoId')}
           label={t('videos.fields.url')}
           placeholder="https://youtu.be/…"
           inputMode="url"

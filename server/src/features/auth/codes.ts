@@ -21,7 +21,19 @@ function getExpiryCutoff({ clock }: Context): Date {
   return addMilliseconds(clock.now(), -CODE_LIFETIME_MS);
 }
 
-/** Replaces the email's previous code, or throws 429 during its cooldown. */
+/** Throws 429 if the email's previous code is too recent. */
+export async function assertCooldownElapsed({ database, clock }: Context, emailHash: Buffer) {
+  const previous = await queryOptionalRow<{ sentAt: string }>(
+    database,
+    'SELECT sent_at AS "sentAt" FROM sign_in_codes WHERE email_hash = $1',
+    [emailHash],
+  );
+  if (!previous) return;
+  const remainingMs = Date.parse(previous.sentAt) + RESEND_COOLDOWN_MS - clock.now().getTime();
+  if (remainingMs > 0) throw new RateLimitError(remainingMs, 'code_cooldown');
+}
+
+/** Replaces the email's previous code, or throws 429 if a concurrent request just did. */
 async function storeCode({ database, clock }: Context, emailHash: Buffer, codeHash: Buffer) {
   const now = clock.now();
   const { rowCount } = await database.query(
@@ -31,15 +43,7 @@ async function storeCode({ database, clock }: Context, emailHash: Buffer, codeHa
      WHERE sign_in_codes.sent_at <= $5`,
     [emailHash, codeHash, MAX_ATTEMPTS, now, addMilliseconds(now, -RESEND_COOLDOWN_MS)],
   );
-  if (rowCount === 1) return;
-
-  const previous = await queryOptionalRow<{ sentAt: string }>(
-    database,
-    'SELECT sent_at AS "sentAt" FROM sign_in_codes WHERE email_hash = $1',
-    [emailHash],
-  );
-  const elapsedMs = previous ? now.getTime() - Date.parse(previous.sentAt) : RESEND_COOLDOWN_MS;
-  throw new RateLimitError(RESEND_COOLDOWN_MS - elapsedMs, 'code_cooldown');
+  if (rowCount === 0) throw new RateLimitError(RESEND_COOLDOWN_MS, 'code_cooldown');
 }
 
 export async function sendCode(context: Context, email: string, language: Language) {

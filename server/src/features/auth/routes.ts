@@ -8,7 +8,13 @@ import { createSession } from '../../http/sessions.js';
 import { computeKeyedHash } from '../../keyedHash.js';
 import { hashEmail } from '../users/email.js';
 import { getUser } from '../users/queries.js';
-import { CODE_LIFETIME_MS, consumeCode, RESEND_COOLDOWN_MS, sendCode } from './codes.js';
+import {
+  assertCooldownElapsed,
+  CODE_LIFETIME_MS,
+  consumeCode,
+  RESEND_COOLDOWN_MS,
+  sendCode,
+} from './codes.js';
 import { deleteSession, findOrCreateUser } from './queries.js';
 import {
   codeDeliverySchema,
@@ -32,11 +38,10 @@ const requestCode = defineRoute({
   async handler({ body, request, ...context }) {
     const { database, config } = context;
     const addressHash = computeKeyedHash(config, 'ip', request.ip ?? '');
-    await enforceRateLimit(
-      database,
-      CODES_PER_EMAIL,
-      hashEmail(config, body.email).toString('hex'),
-    );
+    const emailHash = hashEmail(config, body.email);
+    // First, so that taps during the cooldown do not use up the hourly limit.
+    await assertCooldownElapsed(context, emailHash);
+    await enforceRateLimit(database, CODES_PER_EMAIL, emailHash.toString('hex'));
     await enforceRateLimit(database, CODES_PER_IP_ADDRESS, addressHash.toString('hex'));
 
     await sendCode(context, body.email, body.language ?? getPreferredLanguage(request));

@@ -1,12 +1,14 @@
 import type { MemberContext } from '../../context.js';
 import { runTransaction } from '../../database/transaction.js';
+import { copyOpenReportsToAuthor } from '../moderation/reports.js';
 import { lockOwnContent } from './lockContent.js';
 import type { Target } from './schemas.js';
 
 /** The table's `delete_references` trigger removes the row's images, saves and reports. */
 export function deleteOwnContent(context: MemberContext, target: Target): Promise<void> {
   return runTransaction(context.database, async (transaction) => {
-    const { table } = await lockOwnContent(transaction, context, target);
-    await transaction.query(`DELETE FROM ${table} WHERE id = $1`, [target.targetId]);
+    const content = await lockOwnContent(transaction, context, target);
+    await copyOpenReportsToAuthor(transaction, content);
+    await transaction.query(`DELETE FROM ${content.table} WHERE id = $1`, [target.targetId]);
   });
 }

@@ -8,7 +8,7 @@ export const targetTypeSchema = z
   .enum([...POST_TYPES, 'message', 'member', 'place', 'order', 'news', 'video', 'correction'])
   .meta({ id: 'TargetType' });
 
-export const postTypeSchema = z.enum(POST_TYPES).meta({ id: 'PostType' });
+export const postTypeSchema = z.enum([...POST_TYPES, 'order']).meta({ id: 'PostType' });
 
 export const reportableTypeSchema = targetTypeSchema
   .extract([...POST_TYPES, 'message', 'member'])

@@ -125,8 +125,11 @@ export async function updateJobStatus(database: Queryable, id: string, status: V
   await database.query('UPDATE jobs SET closed = $2 WHERE id = $1', [id, status === 'closed']);
 }
 
+/** Authors also write phone numbers into the description. */
 export async function closeJobsOfUser(database: Queryable, userId: string): Promise<void> {
-  await database.query('UPDATE jobs SET closed = true, contact = NULL WHERE author_id = $1', [
-    userId,
-  ]);
+  await database.query(
+    `UPDATE jobs SET closed = true, contact = NULL, description = '', search_vector = ''
+     WHERE author_id = $1`,
+    [userId],
+  );
 }

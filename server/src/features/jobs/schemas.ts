@@ -73,7 +73,7 @@ export const jobQuerySchema = pageQuerySchema.extend({
 export const jobInputSchema = z
   .object({
     kind: jobKindSchema,
-    title: createLineSchema({ min: 5, max: 120 }),
+    title: createLineSchema({ min: 2, max: 120 }),
     employer: createLineSchema({ min: 1, max: 100 }),
     prefecture: prefectureIdSchema,
     workplace: createLineSchema({ min: 2, max: 200 }),

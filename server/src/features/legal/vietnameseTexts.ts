@@ -133,7 +133,7 @@ export const vietnameseTexts: LegalTexts = {
         {
           heading: 'Trong ứng dụng Hasu',
           paragraphs: [
-            'Mở thẻ Tôi, chọn Xóa tài khoản rồi xác nhận. Tài khoản bị xóa ngay và không thể khôi phục.',
+            'Mở thẻ Tôi, chọn Tài khoản, chọn Xóa tài khoản rồi xác nhận. Tài khoản bị xóa ngay và không thể khôi phục.',
           ],
         },
         {

@@ -136,6 +136,11 @@ export async function updateListingStatus(database: Queryable, id: string, statu
   await database.query('UPDATE listings SET status = $2 WHERE id = $1', [id, status]);
 }
 
+/** The description is where a seller publishes contact details. */
 export async function closeListingsOfUser(database: Queryable, userId: string): Promise<void> {
-  await database.query("UPDATE listings SET status = 'closed' WHERE author_id = $1", [userId]);
+  await database.query(
+    `UPDATE listings SET status = 'closed', description = '', search_vector = ''
+     WHERE author_id = $1`,
+    [userId],
+  );
 }

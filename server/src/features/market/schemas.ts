@@ -114,15 +114,15 @@ export const listingInputSchema = z
     priceJpy: z.int().min(0).max(MAX_PRICE_JPY).nullish(),
     priceVnd: z.int().min(0).max(MAX_PRICE_VND).nullish(),
     photoUrls: z.array(mediaUrlSchema).max(MAX_PHOTO_COUNT).default([]),
-    shopId: idSchema
-      .nullish()
-      .meta({
-        description: "Makes a new listing an item of the viewer's shop; an edit ignores it",
-      }),
+    shopId: idSchema.nullish().meta({
+      description: "Makes a new listing an item of the viewer's shop; an edit ignores it",
+    }),
   })
   .refine((listing) => (listing.priceJpy ?? listing.priceVnd ?? null) !== null, {
     path: ['priceJpy'],
     error: 'price_required',
+    // By default, an error in another field would hide this one.
+    when: ({ value }) => value instanceof Object,
   })
   .meta({
     id: 'ListingInput',

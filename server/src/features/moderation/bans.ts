@@ -5,6 +5,7 @@ import { ForbiddenError, NotFoundError, requireFound } from '../../http/errors.j
 import { mapPage, queryPage, type PageQuery } from '../../http/pagination.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 import { buildAuthorSql, toAuthor, type AuthorRow } from '../users/author.js';
+import { updateUser } from '../users/queries.js';
 import { logModerationAction } from './actionLog.js';
 import { resolveReports } from './reports.js';
 
@@ -39,6 +40,8 @@ export async function setBanned(
     userId,
     banned,
   ]);
+  // A banned member cannot edit the profile, so could not withdraw the position.
+  if (banned) await updateUser(transaction, userId, { discoverable: false });
   const target = { targetType: 'member', targetId: userId } as const;
   await logModerationAction(transaction, {
     moderatorId,

@@ -2,7 +2,7 @@ import type { MemberContext } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow, queryRow } from '../../database/query.js';
 import { ForbiddenError, NotFoundError } from '../../http/errors.js';
-import { lockContent } from '../content/lockContent.js';
+import { lockContent, type LockedContent } from '../content/lockContent.js';
 import { logModerationAction } from './actionLog.js';
 import type { ReportInput } from './schemas.js';
 import { setHidden } from './setHidden.js';
@@ -51,6 +51,17 @@ export async function submitReport(
   if (await setHidden(transaction, content, 'auto_hidden')) {
     await logModerationAction(transaction, { moderatorId: null, action: 'auto_hide', ...target });
   }
+}
+
+/** Before a deletion, so that an author cannot leave the queue by deleting a reported post. */
+export async function copyOpenReportsToAuthor(transaction: Queryable, content: LockedContent) {
+  await transaction.query(
+    `INSERT INTO reports (target_type, target_id, reporter_id, reason, note, created_at)
+     SELECT 'member', $2, reporter_id, reason, '“' || left($3, 300) || '” ' || note, created_at
+     FROM reports WHERE target_id = $1 AND NOT resolved
+     ON CONFLICT DO NOTHING`,
+    [content.targetId, content.authorId, `${content.title}: ${content.body}`],
+  );
 }
 
 /** Returns false if the target had no open report. */

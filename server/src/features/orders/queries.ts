@@ -6,11 +6,12 @@ import { mapPage, queryPage } from '../../http/pagination.js';
 import { buildSearchQuery, buildSearchVector } from '../../text/textSearch.js';
 import type { ContentType } from '../content/contentType.js';
 import { addRegion, buildVacancySql, getPrefecture, type VacancyStatus } from '../jobs/vacancy.js';
+import type { EditorialValues } from '../moderation/editorialRoutes.js';
 import { buildIsSavedSql } from '../saved/queries.js';
 import type { Order, OrderInput, OrderQuery } from './schemas.js';
 
 type OrderRow = Omit<Order, 'region'>;
-type OrderValues = OrderInput & Pick<Order, 'id'>;
+type OrderValues = EditorialValues<OrderInput>;
 
 export const MAX_FIELD_COUNT = 100;
 
@@ -20,7 +21,7 @@ export const orderContentType: ContentType = {
   type: 'order',
   table: 'labour_orders',
   summarySql: `
-    SELECT o.id, NULL::uuid AS "authorId", o.field AS title, o.requirements AS body,
+    SELECT o.id, o.created_by AS "authorId", o.field AS title, o.requirements AS body,
       o.created_at AS "createdAt", ${vacancySql.status} AS status, true AS "isVisible"
     FROM labour_orders o`,
 };
@@ -123,9 +124,9 @@ async function lockCompany(transaction: Queryable, { placeId }: OrderInput): Pro
 export async function insertOrder(transaction: Queryable, order: OrderValues): Promise<void> {
   await lockCompany(transaction, order);
   await transaction.query(
-    `INSERT INTO labour_orders (id, ${INPUT_COLUMNS_SQL})
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
-    [order.id, ...toOrderValues(order)],
+    `INSERT INTO labour_orders (id, created_by, ${INPUT_COLUMNS_SQL})
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)`,
+    [order.id, order.moderatorId, ...toOrderValues(order)],
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ViewerContext } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { queryOptionalRow, queryRows } from '../../database/query.js';
 import { NotFoundError, requireFound } from '../../http/errors.js';
 import { mapPage, queryPage, type Page } from '../../http/pagination.js';
 import { buildIsSavedSql } from '../saved/queries.js';
@@ -10,6 +10,7 @@ import { findOwnReview } from './reviewQueries.js';
 import type { Place, PlaceInput, PlaceQuery, PlaceSummary } from './schemas.js';
 
 const MAP_RADIUS_KM = 200;
+const KANJI = /\p{sc=Han}/u;
 
 const PLACE_COLUMNS_SQL = `p.id, p.name, p.reading, p.category, p.country, p.address, p.phone,
   p.lat, p.lng, p.rating_avg AS "ratingAvg", p.rating_count AS "ratingCount"`;
@@ -66,18 +67,35 @@ async function listNearestPlaces(database: Queryable, query: PlaceQuery) {
   return mapPage(page, ({ chord, ...place }) => place);
 }
 
+/** The station named exactly as the query comes first: 東京 is also in hundreds of addresses. */
+async function listPlacesByName(database: Queryable, query: PlaceQuery) {
+  const matchesSql = `SELECT ${PLACE_COLUMNS_SQL}, NULL AS "distanceKm" FROM places p WHERE ${FILTER_SQL}`;
+  const isNamedSql = `p.name = $4 AND p.category = 'station'`;
+  const stationName = KANJI.test(query.q ?? '') ? query.q : null;
+  const values = [...getFilterValues(query), stationName];
+
+  const [stations, page] = await Promise.all([
+    stationName && !query.cursor
+      ? queryRows<PlaceSummary>(database, `${matchesSql} AND ${isNamedSql} ORDER BY p.id`, values)
+      : [],
+    queryPage<PlaceSummary>(
+      database,
+      {
+        sql: `${matchesSql} AND ($4::text IS NULL OR NOT (${isNamedSql}))`,
+        values,
+        orderBy: ['name', 'id'],
+        direction: 'ASC',
+      },
+      query,
+    ),
+  ]);
+  return { ...page, items: [...stations, ...page.items] };
+}
+
 export function listPlaces(database: Queryable, query: PlaceQuery): Promise<Page<PlaceSummary>> {
-  if (query.lat !== undefined) return listNearestPlaces(database, query);
-  return queryPage<PlaceSummary>(
-    database,
-    {
-      sql: `SELECT ${PLACE_COLUMNS_SQL}, NULL AS "distanceKm" FROM places p WHERE ${FILTER_SQL}`,
-      values: getFilterValues(query),
-      orderBy: ['name', 'id'],
-      direction: 'ASC',
-    },
-    query,
-  );
+  return query.lat === undefined
+    ? listPlacesByName(database, query)
+    : listNearestPlaces(database, query);
 }
 
 export async function getPlace(context: ViewerContext, id: string): Promise<Place> {

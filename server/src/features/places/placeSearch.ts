@@ -5,6 +5,8 @@ import { listCitiesWithin } from './nearbyCities.js';
 import type { PlaceInput } from './schemas.js';
 
 const CITY_RADIUS_KM = 50;
+/** The city list's aliases do not serve here: most of them are wards and former provinces. */
+const SYNONYMS: Record<string, string[]> = { 'vn-ho-chi-minh': ['Sài Gòn', 'HCM', 'TPHCM'] };
 const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}]/u;
 const LATIN_WORDS = /^[a-z]+([ '-][a-z]+)+$/;
 
@@ -20,7 +22,8 @@ function listRomanizations(text: string): string[] {
 function listCityNames(place: PlaceInput): string[] {
   const address = normalizeSearchText(place.address);
   return listCitiesWithin(place, CITY_RADIUS_KM)
-    .map(({ nameVi, nameJa }) => [nameVi.replace('TP. ', ''), nameJa].map(normalizeSearchText))
+    .map(({ id, nameVi, nameJa }) => [nameVi.replace('TP. ', ''), nameJa, ...(SYNONYMS[id] ?? [])])
+    .map((names) => names.map(normalizeSearchText))
     .filter((names) => names.some((name) => address.includes(name)))
     .flatMap((names) => [...names, ...names.map((name) => name.replaceAll(' ', ''))]);
 }

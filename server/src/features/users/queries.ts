@@ -55,6 +55,7 @@ export async function getProfile(
     role: row.role,
     createdAt: row.createdAt,
     isBlocked,
+    isHidden: row.hidden && (isModerator || viewer?.id === id),
     banned: isModerator ? row.banned : null,
   };
 }
@@ -101,10 +102,10 @@ export async function findUserIdByEmail(database: Queryable, email: string) {
 }
 
 /** Returns false when no account has this email. */
-export async function grantModeratorRole(database: Queryable, email: string): Promise<boolean> {
-  const { rowCount } = await database.query(
-    `UPDATE users SET role = 'moderator' WHERE email = $1`,
-    [email],
-  );
+export async function updateRole(database: Queryable, email: string, role: User['role']) {
+  const { rowCount } = await database.query('UPDATE users SET role = $2 WHERE email = $1', [
+    email,
+    role,
+  ]);
   return rowCount === 1;
 }

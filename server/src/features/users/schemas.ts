@@ -4,6 +4,15 @@ import { createLineSchema, createTextSchema } from '../../text/textSchema.js';
 import { cityIdSchema } from '../cities/cityList.js';
 import { citySchema, countrySchema } from '../cities/schemas.js';
 import { mediaUrlSchema } from '../media/schemas.js';
+import { DELETED_USER_NAME } from './author.js';
+
+export const roleSchema = z.enum(['member', 'moderator']).meta({ id: 'Role' });
+
+const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+
+const displayNameSchema = createLineSchema({ min: 2, max: 40 }).refine(
+  (name) => VISIBLE_CHARACTER.test(name) && name !== DELETED_USER_NAME,
+);
 
 const profileFields = {
   id: idSchema,
@@ -12,7 +21,7 @@ const profileFields = {
   bio: z.string(),
   city: citySchema.nullable(),
   country: countrySchema.nullable(),
-  role: z.enum(['member', 'moderator']).meta({ id: 'Role' }),
+  role: roleSchema,
   createdAt: timestampSchema,
 };
 
@@ -32,13 +41,14 @@ export const profileSchema = z
   .object({
     ...profileFields,
     isBlocked: z.boolean().meta({ description: 'Whether the viewer has blocked this member' }),
+    isHidden: z.boolean().meta({ description: 'Told only to the member and to moderators' }),
     banned: z.boolean().nullable().meta({ description: 'Null unless the viewer is a moderator' }),
   })
   .meta({ id: 'Profile' });
 
 export const userUpdateSchema = z
   .object({
-    displayName: createLineSchema({ min: 2, max: 40 }),
+    displayName: displayNameSchema,
     bio: createTextSchema({ min: 0, max: 300 }),
     avatarUrl: mediaUrlSchema.nullable(),
     cityId: cityIdSchema.nullable(),

@@ -16,6 +16,7 @@ function findIdInLink({ hostname, pathname, searchParams }: URL): string | null 
 export function parseVideoId(text: string): string | undefined {
   const link = LINK_IN_TEXT.exec(text)?.[0];
   const url = link && URL.parse(`https://${link}`);
-  const id = url ? findIdInLink(url) : text;
+  // A link may run into a full stop, or into a parameter that lacks its `?`.
+  const id = url ? findIdInLink(url)?.split(/[^\w-]/)[0] : text;
   return id && VIDEO_ID.test(id) && id !== PLAYLIST_PATH ? id : undefined;
 }

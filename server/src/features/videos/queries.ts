@@ -49,8 +49,8 @@ export async function getVideo(
   return addCoverUrls(config, requireFound(row, 'video'));
 }
 
-function listValues({ id, level, title, url, description }: EditorialValues<VideoInput>) {
-  return [id, level, title, parseVideoId(url), description];
+function listValues({ id, level, title, videoId, description }: EditorialValues<VideoInput>) {
+  return [id, level, title, parseVideoId(videoId), description];
 }
 
 export async function insertVideo(transaction: Queryable, video: EditorialValues<VideoInput>) {

@@ -26,7 +26,7 @@ export const videoQuerySchema = pageQuerySchema.extend({ level: levelSchema.opti
 
 export const videoInputSchema = z
   .object({
-    url: createLineSchema({ min: 1, max: 1000 }).refine(parseVideoId, {
+    videoId: createLineSchema({ min: 1, max: 1000 }).refine(parseVideoId, {
       error: 'not_a_video_link',
     }),
     title: createLineSchema({ min: 5, max: 160 }),
@@ -36,7 +36,7 @@ export const videoInputSchema = z
   })
   .meta({
     id: 'VideoInput',
-    description: 'url is a YouTube link in any usual form, or a video id',
+    description: 'videoId also takes a YouTube link in any usual form',
   });
 
 export type Video = z.output<typeof videoSchema>;
