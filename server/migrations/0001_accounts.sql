@@ -21,6 +21,7 @@ CREATE TABLE users (
   CHECK ((approx_lat IS NULL) = (approx_lng IS NULL)),
   CHECK (discoverable OR approx_lat IS NULL)
 );
+CREATE INDEX ON users (display_name, id) WHERE banned;
 CREATE INDEX ON users (banned_email_hash) WHERE banned_email_hash IS NOT NULL;
 
 CREATE TABLE sessions (

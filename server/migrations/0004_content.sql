@@ -28,7 +28,7 @@ CREATE TABLE reports (
   created_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (target_id, reporter_id)
 );
-CREATE INDEX ON reports (target_id) WHERE NOT resolved;
+CREATE INDEX ON reports (created_at, target_id) WHERE NOT resolved;
 
 CREATE TABLE moderation_actions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -56,6 +56,7 @@ CREATE TABLE notifications (
   UNIQUE (user_id, group_id)
 );
 CREATE INDEX ON notifications (user_id, created_at, id);
+CREATE INDEX ON notifications (user_id) WHERE NOT is_read;
 CREATE INDEX ON notifications (target_id);
 
 ALTER TABLE users ADD COLUMN muted_notification_kinds text[] NOT NULL DEFAULT '{}';

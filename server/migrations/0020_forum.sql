@@ -13,8 +13,8 @@ CREATE TABLE threads (
 );
 CREATE INDEX ON threads (last_activity_at, id);
 CREATE INDEX ON threads (topic, last_activity_at, id);
-CREATE INDEX ON threads (author_id);
-CREATE INDEX ON threads USING gin (search_vector);
+CREATE INDEX ON threads (author_id, created_at, id);
+CREATE INDEX ON threads USING gin (search_vector) WITH (fastupdate = off);
 
 CREATE TRIGGER delete_references AFTER DELETE ON threads
   FOR EACH ROW EXECUTE FUNCTION delete_content_references();
@@ -30,7 +30,7 @@ CREATE TABLE replies (
   edited_at timestamptz
 );
 CREATE INDEX ON replies (thread_id, created_at, id);
-CREATE INDEX ON replies (author_id);
+CREATE INDEX ON replies (author_id, created_at, id);
 
 CREATE TRIGGER delete_references AFTER DELETE ON replies
   FOR EACH ROW EXECUTE FUNCTION delete_content_references();

@@ -1,7 +1,7 @@
 import pg from 'pg';
 import { z } from 'zod';
 import type { Queryable } from '../database/pool.js';
-import { queryRows } from '../database/query.js';
+import { prepareStatement, queryRows } from '../database/query.js';
 import { ValidationError } from './errors.js';
 
 const DEFAULT_PAGE_SIZE = 20;
@@ -26,12 +26,14 @@ export function createPageSchema<Item extends z.ZodType>(id: string, itemSchema:
 }
 
 interface PageStatement<Row> {
-  /** A SELECT without ORDER BY or LIMIT. */
-  sql: string;
+  /** A SELECT without ORDER BY or LIMIT, or several to merge, each of which reads only one page. */
+  sql: string | string[];
   values: unknown[];
   /** Output columns of `sql` that are never null and together unique. Index them in this order. */
   orderBy: (keyof Row & string)[];
   direction: 'ASC' | 'DESC';
+  /** See `prepareStatement` for when this is safe. */
+  isPrepared?: boolean;
 }
 
 function decodeCursor(cursor: string, keyCount: number): string[] {
@@ -53,7 +55,7 @@ function isDataException(error: unknown): boolean {
  */
 export async function queryPage<Row extends object>(
   database: Queryable,
-  { sql, values, orderBy, direction }: PageStatement<Row>,
+  { sql, values, orderBy, direction, isPrepared }: PageStatement<Row>,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Row>> {
   const columns = orderBy.map((column) => `page.${pg.escapeIdentifier(column)}`);
@@ -61,14 +63,24 @@ export async function queryPage<Row extends object>(
   const placeholders = keys.map((_key, index) => `$${values.length + index + 1}`);
   const operator = direction === 'ASC' ? '>' : '<';
 
+  const buildPageSql = (select: string, filterSql = '') => `
+    FROM (${select}) page ${filterSql}
+    ORDER BY ${columns.map((column) => `${column} ${direction}`).join()} LIMIT ${limit + 1}`;
+
+  const cursorSql = cursor ? `WHERE (${columns.join()}) ${operator} (${placeholders.join()})` : '';
+  const sourceSql = Array.isArray(sql)
+    ? buildPageSql(
+        sql.map((select) => `(SELECT * ${buildPageSql(select, cursorSql)})`).join(' UNION ALL '),
+      )
+    : buildPageSql(sql, cursorSql);
+  const keysSql = columns.map((column) => `${column}::text`).join();
+  const pageSql = `SELECT page.*, ARRAY[${keysSql}] AS "cursorKeys" ${sourceSql}`;
+
   const rows = await queryRows<Row & { cursorKeys?: string[] }>(
     database,
-    `SELECT page.*, ARRAY[${columns.map((column) => `${column}::text`).join()}] AS "cursorKeys"
-     FROM (${sql}) page
-     ${cursor ? `WHERE (${columns.join()}) ${operator} (${placeholders.join()})` : ''}
-     ORDER BY ${columns.map((column) => `${column} ${direction}`).join()}
-     LIMIT $${values.length + keys.length + 1}`,
-    [...values, ...keys, limit + 1],
+    // A generic plan needs the limit as a literal, so only one page size is prepared.
+    isPrepared && limit === DEFAULT_PAGE_SIZE ? prepareStatement(pageSql) : pageSql,
+    [...values, ...keys],
   ).catch((error: unknown) => {
     // PostgreSQL rejects a cursor key that does not fit its column's type.
     throw cursor && isDataException(error) ? new ValidationError({ cursor: 'invalid' }) : error;

@@ -53,6 +53,7 @@ export async function listConversations(context: Context, userId: string, query:
       values: [userId],
       orderBy: ['lastMessageAt', 'id'],
       direction: 'DESC',
+      isPrepared: true,
     },
     query,
   );

@@ -71,6 +71,7 @@ export async function listMessages(
       values: [userId, conversationId],
       orderBy: ['sequence'],
       direction: 'DESC',
+      isPrepared: true,
     },
     query,
   );

@@ -20,20 +20,21 @@ const listMyPosts = defineRoute({
   response: contentSummaryPageSchema,
   async handler(context) {
     const { database, clock, viewer, query } = context;
+    const types: string[] = query.targetType ? [query.targetType] : postTypeSchema.options;
+    const contentTypes = listContentTypes(context).filter(({ type }) => types.includes(type));
     const page = await queryPage<SummaryRow>(
       database,
       {
-        sql: buildSummariesSql(
-          listContentTypes(context),
-          (type) => `'${type}' = ANY($3) AND content."authorId"::uuid = $1 AND content."isVisible"`,
+        sql: contentTypes.map((contentType) =>
+          buildSummariesSql(
+            [contentType],
+            () => 'content."authorId"::uuid = $1 AND content."isVisible"',
+          ),
         ),
-        values: [
-          viewer.id,
-          clock.now(),
-          query.targetType ? [query.targetType] : postTypeSchema.options,
-        ],
+        values: [viewer.id, clock.now()],
         orderBy: ['createdAt', 'targetId'],
         direction: 'DESC',
+        isPrepared: true,
       },
       query,
     );

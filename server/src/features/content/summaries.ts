@@ -6,6 +6,8 @@ import type { ContentType } from './contentType.js';
 import type { ContentSummary, ParentType, TargetType } from './schemas.js';
 
 const EXCERPT_LENGTH = 160;
+/** Gives both parameters a type even when no `summarySql` uses them. */
+const PARAMETERS_SQL = '(SELECT $1::uuid, $2::timestamptz) parameters';
 
 export interface SummaryRow extends Omit<ContentSummary, 'excerpt' | 'imageUrl' | 'parent'> {
   authorId: string | null;
@@ -41,10 +43,9 @@ export function buildSummariesSql(
         ${parentType ? `'${parentType}'` : 'NULL'} AS "parentType",
         ${parentType ? '"parentId"::text COLLATE "default"' : 'NULL'} AS "parentId",
         ${buildMediaIdsSql('content.id')} AS "mediaIds", ${hasPrivateImages} AS "hasPrivateImages"
-      FROM (${summarySql}) content WHERE ${buildCondition(type)}`,
+      FROM ${PARAMETERS_SQL}, (${summarySql}) content WHERE ${buildCondition(type)}`,
   );
-  // The WITH clause gives both parameters a type even when no `summarySql` uses them.
-  return `WITH parameters AS (SELECT $1::uuid, $2::timestamptz) ${selects.join(' UNION ALL ')}`;
+  return selects.join(' UNION ALL ');
 }
 
 /** For `JOIN`: the summary, as `summary`, of the row that `alias`'s target columns refer to. */

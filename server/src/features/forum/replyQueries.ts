@@ -37,6 +37,7 @@ export async function listReplies(
       values: [viewer?.id, threadId],
       orderBy: ['createdAt', 'id'],
       direction: 'ASC',
+      isPrepared: true,
     },
     query,
   );

@@ -1,7 +1,7 @@
 import type { Config } from '../../config.js';
 import type { ViewerContext } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { prepareStatement, queryOptionalRow } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
 import { buildSearchQuery, buildSearchVector } from '../../text/textSearch.js';
@@ -11,6 +11,7 @@ import { buildMediaUrl } from '../media/urls.js';
 import { buildIsSavedSql } from '../saved/queries.js';
 import { buildAuthorSql, toAuthor, type AuthorRow } from '../users/author.js';
 import type { Thread, ThreadInput, ThreadQuery } from './schemas.js';
+import { buildSearchFilterSql } from './threadSearch.js';
 
 interface ThreadRow extends Omit<Thread, 'author' | 'imageUrls' | 'thumbnailUrls'> {
   author: AuthorRow;
@@ -39,13 +40,13 @@ function toThread(config: Config, { author, mediaIds, ...row }: ThreadRow): Thre
 }
 
 export async function listThreads({ database, config, viewer }: ViewerContext, query: ThreadQuery) {
+  const searchQuery = buildSearchQuery(query.q);
+  const searchFilterSql = await buildSearchFilterSql(database, searchQuery, query.topic);
   const page = await queryPage<ThreadRow>(
     database,
     {
-      sql: `${VISIBLE_THREADS_SQL}
-              AND ($2::text IS NULL OR t.topic = $2)
-              AND ($3::tsquery IS NULL OR t.search_vector @@ $3)`,
-      values: [viewer?.id, query.topic, buildSearchQuery(query.q)],
+      sql: `${VISIBLE_THREADS_SQL} AND ($2::text IS NULL OR t.topic = $2) AND ${searchFilterSql}`,
+      values: [viewer?.id, query.topic, searchQuery],
       orderBy: ['lastActivityAt', 'id'],
       direction: 'DESC',
     },
@@ -55,10 +56,11 @@ export async function listThreads({ database, config, viewer }: ViewerContext, q
 }
 
 export async function getThread({ database, config, viewer }: ViewerContext, id: string) {
-  const row = await queryOptionalRow<ThreadRow>(database, `${VISIBLE_THREADS_SQL} AND t.id = $2`, [
-    viewer?.id,
-    id,
-  ]);
+  const row = await queryOptionalRow<ThreadRow>(
+    database,
+    prepareStatement(`${VISIBLE_THREADS_SQL} AND t.id = $2`),
+    [viewer?.id, id],
+  );
   return toThread(config, requireFound(row, 'thread'));
 }
 

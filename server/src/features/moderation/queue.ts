@@ -14,17 +14,25 @@ interface QueueRow extends SummaryRow {
   isAuthorBanned: boolean;
   reports: { reason: ReportInput['reason']; note: string; reporter: AuthorRow }[];
   firstReportedAt: string;
+  reportedId: string;
 }
 
+/** One row per target, from its earliest open report, so that a page reads an index in order. */
 const OPEN_REPORTS_SQL = `
-  SELECT r.target_type, r.target_id, min(r.created_at) AS first_reported_at,
-    json_agg(
+  SELECT earliest.target_type, earliest.target_id, earliest.created_at AS first_reported_at, (
+    SELECT json_agg(
       json_build_object(
         'reason', r.reason, 'note', r.note, 'reporter', ${buildAuthorSql('r.reporter_id')}
       )
       ORDER BY r.created_at
-    ) AS reports
-  FROM reports r WHERE NOT r.resolved GROUP BY r.target_type, r.target_id`;
+    )
+    FROM reports r WHERE r.target_id = earliest.target_id AND NOT r.resolved
+  ) AS reports
+  FROM reports earliest
+  WHERE NOT earliest.resolved AND earliest.reporter_id IN (
+    SELECT r.reporter_id FROM reports r WHERE r.target_id = earliest.target_id AND NOT r.resolved
+    ORDER BY r.created_at, r.reporter_id LIMIT 1
+  )`;
 
 function toQueueItem(context: MemberContext, row: QueueRow): QueueItem {
   return {
@@ -47,13 +55,15 @@ export async function listReportedItems(context: MemberContext, query: PageQuery
     context.database,
     {
       sql: `SELECT summary.*, item.reports, item.first_reported_at AS "firstReportedAt",
+              item.target_id AS "reportedId",
               ${buildAuthorSql('u.id')} AS author, u.banned AS "isAuthorBanned"
             FROM (${OPEN_REPORTS_SQL}) item
             JOIN ${buildTargetSummarySql(context, 'item')} ON true
             JOIN users u ON u.id = summary."authorId"`,
       values: [context.viewer.id, context.clock.now()],
-      orderBy: ['firstReportedAt', 'targetId'],
+      orderBy: ['firstReportedAt', 'reportedId'],
       direction: 'ASC',
+      isPrepared: true,
     },
     query,
   );

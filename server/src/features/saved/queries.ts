@@ -24,6 +24,7 @@ export async function listSavedItems(
       values: [context.viewer.id, context.clock.now(), query.targetType],
       orderBy: ['savedAt', 'savedId'],
       direction: 'DESC',
+      isPrepared: true,
     },
     query,
   );

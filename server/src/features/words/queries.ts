@@ -37,7 +37,13 @@ export function findSavedWord(database: Queryable, { userId, entryId }: WordKey)
 export function listSavedWords(database: Queryable, userId: string, page: PageQuery) {
   return queryPage<SavedWordRow>(
     database,
-    { sql: SAVED_WORDS_SQL, values: [userId], orderBy: ['savedAt', 'id'], direction: 'DESC' },
+    {
+      sql: SAVED_WORDS_SQL,
+      values: [userId],
+      orderBy: ['savedAt', 'id'],
+      direction: 'DESC',
+      isPrepared: true,
+    },
     page,
   );
 }
