@@ -16,7 +16,7 @@ function quoteDatabaseName(databaseUrl: string): string {
 }
 
 /** Runs `sql` in the maintenance database of the server that `databaseUrl` names. */
-async function queryServer(databaseUrl: string, sql: string, values: unknown[] = []) {
+export async function queryServer(databaseUrl: string, sql: string, values: unknown[] = []) {
   const client = new pg.Client({
     connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
     connectionTimeoutMillis: 10_000,
