@@ -20,7 +20,7 @@ export const forum = defineTranslations({
       titlePlaceholder: 'Bạn muốn hỏi hay chia sẻ gì?',
       topic: 'Chủ đề',
       body: 'Nội dung',
-      bodyHint: 'Đừng đăng số thẻ ngoại kiều, hộ chiếu hay tài khoản ngân hàng.',
+      bodyHint: 'Đừng đăng số thẻ cư trú, hộ chiếu hay tài khoản ngân hàng.',
       images: 'Ảnh',
     },
     replyCount: '{{count}} trả lời',

@@ -21,7 +21,7 @@ export const jobs = defineTranslations({
     minHourlyWageHint: 'Khi nhập, chỉ hiện các tin có ghi lương giờ.',
     wageFrom: 'Từ {{amount}}/giờ',
     scamWarning:
-      'Cẩn thận lừa đảo: đừng trả phí giới thiệu, đừng gửi ảnh thẻ ngoại kiều hay cho mượn tài khoản ngân hàng. Thấy đáng ngờ, hãy báo cáo.',
+      'Cẩn thận lừa đảo: đừng trả phí giới thiệu, đừng gửi ảnh thẻ cư trú hay cho mượn tài khoản ngân hàng. Thấy đáng ngờ, hãy báo cáo.',
     contactActions: { phone: 'Gọi điện', email: 'Gửi email', web: 'Mở trang tuyển dụng' },
     newJob: 'Đăng tin',
     editJob: 'Sửa tin tuyển dụng',

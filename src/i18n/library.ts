@@ -21,7 +21,7 @@ export const library = defineTranslations({
     },
     noSaved: 'Chưa lưu mục nào',
     noSavedHint:
-      'Chạm vào dấu trang trên bài viết, việc làm, địa điểm hay tin tức để xem lại tại đây.',
+      'Chạm vào biểu tượng lưu trên bài viết, việc làm, địa điểm hay tin tức để xem lại ở đây.',
     noPosts: 'Chưa có bài nào',
     noPostsHint: 'Bài viết, trả lời, đánh giá và tin bạn đăng sẽ hiện ở đây.',
   },

@@ -11,7 +11,7 @@ export const news = defineTranslations({
       food: 'Ẩm thực',
     },
     empty: 'Chưa có tin nào',
-    emptyHint: 'Tin về cộng đồng, đời sống, văn hóa và ẩm thực ở Nhật sẽ hiện tại đây.',
+    emptyHint: 'Tin về cộng đồng, đời sống, văn hóa và ẩm thực ở Nhật sẽ hiện ở đây.',
     edit: 'Sửa tin tức',
     publish: 'Đăng tin',
     preview: 'Xem trước',

@@ -3,7 +3,7 @@ import { defineTranslations } from './defineTranslations';
 export const people = defineTranslations({
   vi: {
     title: 'Người ở gần bạn',
-    locationOffer: 'Bật vị trí để xem khoảng cách, hoặc tìm theo thành phố.',
+    locationOffer: 'Bật vị trí để biết ai đang ở gần bạn nhất.',
     allCities: 'Mọi nơi',
     chooseCity: 'Theo thành phố',
     distance: '{{km}} km',
@@ -13,14 +13,14 @@ export const people = defineTranslations({
     emptyCity: 'Chưa có ai ở {{city}}',
     visibility: {
       title: 'Cho người khác thấy tôi',
-      on: 'Thành viên khác thấy bạn trong danh sách này.',
-      off: 'Bạn đang ẩn. Vị trí của bạn không được lưu.',
+      on: 'Bạn đang hiện trong danh sách.',
+      off: 'Bạn đang ẩn, vị trí không được lưu.',
       optedOut: 'Đã tắt hiển thị và xóa vị trí của bạn.',
     },
     consent: {
       title: 'Trước khi bật hiển thị',
       audience:
-        'Chỉ thành viên đã đăng nhập thấy tên, ảnh, thành phố của bạn và khoảng cách tính theo km.',
+        'Chỉ thành viên đã đăng nhập mới thấy tên, ảnh, thành phố của bạn và khoảng cách tính theo km.',
       rounding:
         'Vị trí được làm tròn đến khoảng 1 km rồi mới lưu, và chỉ cập nhật khi bạn mở trang này. Người khác có thể đoán ra khu vực bạn ở, nhưng không thấy địa chỉ.',
       blocking:

@@ -13,7 +13,7 @@ export const places = defineTranslations({
     },
     search: 'Tìm theo tên hoặc địa chỉ',
     empty: 'Chưa có địa điểm nào',
-    emptyHint: 'Trung tâm, công ty, nhà ga và siêu thị sẽ hiện ở đây khi quản trị viên thêm vào.',
+    emptyHint: 'Trung tâm, công ty, nhà ga và siêu thị sẽ hiện ở đây.',
     switchTo: { VN: 'Xem ở Việt Nam', JP: 'Xem ở Nhật Bản' },
     locationOffer: 'Đang xếp theo tên. Bật vị trí để xem nơi gần bạn trước.',
     location: {

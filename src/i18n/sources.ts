@@ -3,7 +3,7 @@ import { defineTranslations } from './defineTranslations';
 export const sources = defineTranslations({
   vi: {
     title: 'Nguồn và giấy phép',
-    modelLabelledTitle: 'Do AI biên soạn, có thể có sai sót',
+    modelLabelledTitle: 'Do AI biên soạn, có thể sai sót',
     modelLabelledMessage:
       'Nghĩa tiếng Việt, âm Hán Việt, câu ví dụ và cấp độ JLPT do AI biên soạn dựa trên các nguồn dưới đây, và được chia sẻ theo giấy phép CC BY-SA 4.0. JLPT không công bố danh sách từ, nên cấp độ chỉ là ước tính.',
     uses: {

@@ -15,6 +15,21 @@ function stubEmptyPage(path: RegExp) {
     network.stubResponse(path, { items: [], nextCursor: null });
 }
 
+function stubActionLog({ network }: ScenarioContext) {
+  const items = [
+    { action: 'auto_hide', targetType: 'listing', detail: 'Bán thẻ SIM không cần giấy tờ' },
+    { action: 'dismiss', targetType: 'thread', detail: 'Chuyển nhà cần làm thủ tục gì?' },
+    { action: 'import', targetType: 'rate', detail: 'JPY, USD, GOLD_SJC' },
+  ].map((entry) => ({
+    ...entry,
+    id: entry.action,
+    moderator: null,
+    target: null,
+    createdAt: new Date().toISOString(),
+  }));
+  return network.stubResponse(/actions$/, { items, nextCursor: null });
+}
+
 export const scenarios: Scenario[] = [
   { name: 'saved', account: 'member', run: openFromMe('Saved') },
   {
@@ -48,5 +63,16 @@ export const scenarios: Scenario[] = [
     run: openFromMe('Moderation', 'ReportQueue'),
   },
   { name: 'banned-members', account: 'moderator', run: openFromMe('Moderation', 'BannedMembers') },
-  { name: 'action-log', account: 'moderator', run: openFromMe('Moderation', 'ActionLog') },
+  {
+    name: 'action-log-empty',
+    account: 'moderator',
+    prepare: stubEmptyPage(/actions$/),
+    run: openFromMe('Moderation', 'ActionLog'),
+  },
+  {
+    name: 'action-log',
+    account: 'moderator',
+    prepare: stubActionLog,
+    run: openFromMe('Moderation', 'ActionLog'),
+  },
 ];

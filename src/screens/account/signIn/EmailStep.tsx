@@ -44,7 +44,7 @@ export function EmailStep({ initialEmail, onSubmit }: EmailStepProps) {
         <Text variant="caption" color="tertiary" className="text-center">
           {t('account.signIn.consent')}
         </Text>
-        <View className="flex-row flex-wrap justify-center gap-x-4">
+        <View className="flex-row flex-wrap justify-center gap-x-2.5">
           {LEGAL_PAGES.map((page) => (
             <Touchable
               key={page}

@@ -48,10 +48,12 @@ export function VacancyRow({
           </Text>
         ))}
       </View>
-      <View className="mt-0.5 flex-row flex-wrap items-center gap-1.5">
-        {tags}
-        <VacancyTag vacancy={vacancy} />
-        <Text variant="caption" color="tertiary" className="grow text-right">
+      <View className="mt-0.5 flex-row flex-wrap items-center justify-between gap-1.5">
+        <View className="shrink flex-row flex-wrap gap-1.5">
+          {tags}
+          <VacancyTag vacancy={vacancy} />
+        </View>
+        <Text variant="caption" color="tertiary">
           {caption}
         </Text>
       </View>
