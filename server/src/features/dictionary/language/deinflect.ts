@@ -18,27 +18,37 @@ interface Derivation {
 
 const MAX_RULE_COUNT = 8;
 
-/** Every ending of a rule's suffix is a key too, so a missing key means that no longer suffix fits. */
-const rulesBySuffix = new Map<string, InflectionRule[]>();
+/** A trie of the rules' suffixes, read from the last character backwards. */
+interface SuffixNode {
+  rules: InflectionRule[];
+  children: Map<string, SuffixNode>;
+}
+
+const createNode = (): SuffixNode => ({ rules: [], children: new Map() });
+
+const suffixTrie = createNode();
 for (const rule of INFLECTION_RULES) {
-  for (let start = 0; start <= rule.suffix.length; start += 1) {
-    const ending = rule.suffix.slice(start);
-    if (!rulesBySuffix.has(ending)) rulesBySuffix.set(ending, []);
+  let node = suffixTrie;
+  for (const character of [...rule.suffix].reverse()) {
+    const child = node.children.get(character) ?? createNode();
+    node.children.set(character, child);
+    node = child;
   }
-  rulesBySuffix.get(rule.suffix)?.push(rule);
+  node.rules.push(rule);
 }
 
 /** Returns the rules that can have produced the derivation's text, the longest suffix first. */
 function findRules({ text, rules: outerRules }: Derivation): InflectionRule[] {
   const resultClass = outerRules[0]?.baseClass;
-  let rules: InflectionRule[] = [];
-  for (let start = text.length; start >= 0; start -= 1) {
-    const suffixRules = rulesBySuffix.get(text.slice(start));
-    if (!suffixRules) break;
-    rules = suffixRules
-      .filter((rule) => !resultClass || rule.resultClass === resultClass)
-      .concat(rules);
+  const rules: InflectionRule[] = [];
+  function collectRules(node: SuffixNode, index: number): void {
+    const child = node.children.get(text.charAt(index));
+    if (child) collectRules(child, index - 1);
+    for (const rule of node.rules) {
+      if (!resultClass || rule.resultClass === resultClass) rules.push(rule);
+    }
   }
+  collectRules(suffixTrie, text.length - 1);
   return rules;
 }
 
@@ -66,21 +76,23 @@ function getInflectionNames(rules: InflectionRule[]): InflectionName[] {
 /** Lists every dictionary form that could inflect to `text`, each with its shortest derivation. */
 export function deinflect(text: string): Deinflection[] {
   const deinflections: Deinflection[] = [];
-  const visited = new Set<string>();
   const queue: Derivation[] = [{ text, rules: [] }];
   for (const derivation of queue) {
     if (derivation.rules.length === MAX_RULE_COUNT) continue;
     for (const rule of findRules(derivation)) {
+      const { baseClass } = rule;
       const baseText = undoRule(derivation.text, rule);
-      if (!baseText) continue;
-      const visitKey = baseText + rule.baseClass;
-      if (visited.has(visitKey)) continue;
-      visited.add(visitKey);
+      const isWord = isWordClass(baseClass);
+      if (!baseText || (isWord && !canBelongToClass(baseText, baseClass))) continue;
+      const isQueued = queue.some(
+        (other) => other.rules[0]?.baseClass === baseClass && other.text === baseText,
+      );
+      if (isQueued) continue;
       const rules = [rule, ...derivation.rules];
       queue.push({ text: baseText, rules });
-      if (isWordClass(rule.baseClass) && canBelongToClass(baseText, rule.baseClass)) {
+      if (isWord) {
         const inflections = getInflectionNames(rules);
-        deinflections.push({ text: baseText, wordClass: rule.baseClass, inflections });
+        deinflections.push({ text: baseText, wordClass: baseClass, inflections });
       }
     }
   }

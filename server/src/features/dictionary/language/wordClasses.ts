@@ -42,6 +42,7 @@ const ENDING_PATTERNS: Partial<Record<WordClass, RegExp>> = {
   ichidan:
     /[いきぎしじちぢにひびぴみりえけげせぜてでねへべぺめれ〆見視観診看着似煮出寝得獲経居射鋳干来]る$/u,
   ichidanKureru: /[く呉]れる$/,
+  godan: /../,
   godanIku: /[いゆてで行逝往]く$/,
   godanTou: /[とどこもま\p{sc=Han}]う$/u,
   godanAru: /[あ有在]る$/,

@@ -90,7 +90,9 @@ export function parseEdict(text: string): EdictEntry[] {
     if (line === '') return;
     const { form, senses } = parseLine(line, index + 2);
     if (senses.length === 0) return;
-    const sensesKey = JSON.stringify(senses);
+    const sensesKey = senses
+      .map(({ tags, glosses }) => [...tags, '', ...glosses].join('/'))
+      .join('\n');
     const entry = entriesBySenses.get(sensesKey);
     if (entry) entry.forms.push(form);
     else entriesBySenses.set(sensesKey, { forms: [form], senses });
