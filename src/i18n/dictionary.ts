@@ -5,8 +5,8 @@ export const dictionary = defineTranslations({
     title: 'Từ điển',
     searchLabel: 'Từ cần tra',
     placeholders: {
-      'ja-vi': 'Kanji, kana, romaji hoặc âm Hán Việt',
-      'vi-ja': 'Tiếng Việt, có dấu hoặc không dấu',
+      'ja-vi': 'Kanji, kana, romaji, Hán Việt',
+      'vi-ja': 'Tiếng Việt, không cần dấu',
     },
     directions: {
       'ja-vi': 'Nhật → Việt',
@@ -28,7 +28,7 @@ export const dictionary = defineTranslations({
     tooLongHint: 'Bạn đã nhập {{length}} ký tự. Hãy rút ngắn hoặc tra từng câu.',
     recent: 'Tra gần đây',
     recentCleared: 'Đã xóa lịch sử tra từ.',
-    offlineHint: 'Bạn vẫn xem được các từ đã tra.',
+    offlineHint: 'Vẫn xem được từ đã tra.',
     noOfflineMatch: 'Từ này chưa có trên máy nên cần mạng để tra.',
     examplesTitle: 'Gõ kiểu nào cũng tra được',
     examples: {

@@ -52,7 +52,7 @@ export const jobs = defineTranslations({
     vacancy: {
       prefecture: 'Tỉnh',
       status: 'Trạng thái',
-      statusFilters: { open: 'Đang tuyển', closed: 'Đã đóng', any: 'Mọi trạng thái' },
+      statusFilters: { open: 'Đang tuyển', closed: 'Đã đóng', any: 'Mọi tin' },
       changeStatus: { open: 'Tuyển lại', closed: 'Ngừng tuyển' },
       statusChanged: { open: 'Đã mở tuyển lại.', closed: 'Đã ngừng tuyển.' },
       daysLeft: 'Còn {{days}} ngày',

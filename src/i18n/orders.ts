@@ -5,8 +5,7 @@ export const orders = defineTranslations({
     title: 'Đơn hàng XKLĐ',
     search: 'Tìm ngành nghề, tỉnh',
     empty: 'Chưa có đơn hàng đang tuyển',
-    emptyHint:
-      'Đơn hàng sẽ hiện ở đây khi quản trị viên thêm vào. Trong lúc chờ, bạn có thể đọc đánh giá các công ty XKLĐ ở mục Địa điểm.',
+    emptyHint: 'Trong lúc chờ đơn mới, bạn có thể đọc đánh giá các công ty XKLĐ ở mục Địa điểm.',
     minSalary: 'Lương tháng tối thiểu',
     salaryFrom: 'Từ {{amount}}/tháng',
     openings: 'Tuyển {{total}} người',

@@ -13,7 +13,7 @@ export const videos = defineTranslations({
     fields: {
       url: 'Liên kết YouTube',
       title: 'Tiêu đề',
-      level: 'Trình độ',
+      level: 'Cấp độ',
       description: 'Mô tả',
       cover: 'Ảnh thu nhỏ',
     },

@@ -45,7 +45,7 @@ function Furigana({ entry: { word, reading, furigana } }: { entry: Entry }) {
 export function Headword({ entry }: { entry: Entry }) {
   const { t } = useTranslation();
   return (
-    <View className="mx-4 gap-2.5 border-b border-border pb-4">
+    <View className="mx-4 gap-2 border-b border-border pb-3">
       <View className="flex-row items-end gap-3">
         <View className="flex-1">
           <Furigana entry={entry} />

@@ -42,7 +42,7 @@ export function Senses({ entry }: { entry: Entry }) {
   }
 
   return (
-    <View className="gap-1.5 px-4 pt-3.5">
+    <View className="gap-1 px-4 pt-3">
       {entry.senses.map((sense, index) => {
         const notes = listNotes(sense);
         return (

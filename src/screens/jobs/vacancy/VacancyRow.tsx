@@ -38,24 +38,24 @@ export function VacancyRow({
       <Text variant="label" weight="regular" color="secondary" numberOfLines={1}>
         {subtitle}
       </Text>
-      <View className="flex-row flex-wrap gap-x-3">
-        {payList.map(({ yenAmount, period }) => (
-          <Text key={period} variant="sectionTitle" color={color}>
-            {formatYen(yenAmount)}
-            <Text variant="caption" color="tertiary">
-              {period}
+      <View className="flex-row items-baseline gap-3">
+        <View className="flex-1 flex-row flex-wrap gap-x-3">
+          {payList.map(({ yenAmount, period }) => (
+            <Text key={period} variant="sectionTitle" color={color}>
+              {formatYen(yenAmount)}
+              <Text variant="caption" color="tertiary">
+                {period}
+              </Text>
             </Text>
-          </Text>
-        ))}
-      </View>
-      <View className="mt-0.5 flex-row flex-wrap items-center justify-between gap-1.5">
-        <View className="shrink flex-row flex-wrap gap-1.5">
-          {tags}
-          <VacancyTag vacancy={vacancy} />
+          ))}
         </View>
         <Text variant="caption" color="tertiary">
           {caption}
         </Text>
+      </View>
+      <View className="mt-0.5 flex-row flex-wrap gap-1.5">
+        {tags}
+        <VacancyTag vacancy={vacancy} />
       </View>
     </Touchable>
   );
