@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { z } from 'zod';
 import { invalidateConversation, type Message } from '../../api/chat';
 import { NO_CONNECTION_ERROR, type RequestError } from '../../api/requestError';
 import { useDeviceServices } from '../../device/DeviceServicesContext';
@@ -7,14 +8,16 @@ import { useAppDispatch } from '../../store/hooks';
 import { useConnectedSocket } from './ChatProvider';
 import type { ListingQuote } from './ListingCard';
 
+const outgoingMessageSchema = z.object({
+  clientId: z.string(),
+  text: z.string(),
+  imageUrl: z.string().nullable(),
+  listing: z.custom<ListingQuote>((listing) => typeof listing === 'object').nullable(),
+  createdAt: z.iso.datetime(),
+});
+
 /** A message that the server has not acknowledged. */
-export interface OutgoingMessage {
-  clientId: string;
-  text: string;
-  imageUrl: string | null;
-  listing: ListingQuote | null;
-  createdAt: string;
-}
+export type OutgoingMessage = z.infer<typeof outgoingMessageSchema>;
 
 export interface OutboxEntry extends OutgoingMessage {
   isSending: boolean;
@@ -32,8 +35,12 @@ export function useOutbox(conversationId: string, history: Message[] | undefined
   const dispatch = useAppDispatch();
   const socket = useConnectedSocket();
   const draftKey = `chat-outbox:${conversationId}`;
-  const readMessages = () =>
-    readDraft(storage, draftKey, { messages: [] as OutgoingMessage[] })?.values.messages ?? [];
+  function readMessages(): OutgoingMessage[] {
+    const draft = readDraft(storage, draftKey, { messages: [] as unknown[] });
+    return (draft?.values.messages ?? []).flatMap(
+      (message) => outgoingMessageSchema.safeParse(message).data ?? [],
+    );
+  }
   const [messages, setMessages] = useState(readMessages);
   const [attempts, setAttempts] = useState<Record<string, RequestError | 'sending'>>({});
 
