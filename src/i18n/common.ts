@@ -31,7 +31,7 @@ export const common = defineTranslations({
     noConnection: 'Không có kết nối',
     noConnectionHint: 'Hãy kiểm tra mạng. Nội dung sẽ tự tải khi có kết nối.',
     showingSavedCopy: 'Bạn đang xem nội dung đã tải trước đó.',
-    postingDisabled: 'Không có kết nối nên chưa gửi được. Nội dung bạn nhập vẫn được giữ.',
+    postingDisabled: 'Không có kết nối nên chưa thể gửi. Nội dung bạn nhập vẫn được giữ.',
     loadFailed: 'Không tải được',
     refreshFailed: 'Chưa cập nhật được',
     retryNextPage: 'Không tải thêm được. Thử lại',

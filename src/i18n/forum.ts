@@ -11,7 +11,7 @@ export const forum = defineTranslations({
     search: 'Tìm bài viết',
     closeSearch: 'Đóng tìm kiếm',
     empty: 'Chưa có bài viết nào',
-    emptyHint: 'Hãy là người đầu tiên hỏi hoặc chia sẻ về công việc, đời sống và học tập ở Nhật.',
+    emptyHint: 'Hãy là người đầu tiên hỏi hoặc chia sẻ về cuộc sống ở Nhật.',
     newThread: 'Viết bài',
     editThread: 'Sửa bài viết',
     publish: 'Đăng bài',

@@ -70,7 +70,7 @@ export const rates = defineTranslations({
       JPY: 'Yên Nhật',
       USD: 'Đô la Mỹ',
       EUR: 'Euro',
-      KRW: 'Won Hàn Quốc',
+      KRW: 'Won Hàn',
       CNY: 'Nhân dân tệ',
       TWD: 'Đài tệ',
       AUD: 'Đô la Úc',

@@ -10,7 +10,7 @@ export const weather = defineTranslations({
     rainChance: 'Mưa {{percent}}%',
     updatedAt: 'Cập nhật {{time}}',
     chooseCity: 'Thời tiết nơi bạn sống',
-    chooseCityHint: 'Chọn thành phố để xem dự báo',
+    chooseCityHint: 'Chạm để chọn thành phố',
     addCity: 'Thêm thành phố',
     savedCities: 'Thành phố đã lưu',
     setHome: 'Hiện ở trang chủ',

@@ -80,7 +80,7 @@ function StrokeSteps({ strokes }: Pick<Kanji, 'strokes'>) {
       <View aria-hidden className="flex-row flex-wrap gap-1.5 px-4">
         {strokes.map((path, index) => (
           <View key={path} className="rounded-tag border border-border p-1">
-            <StrokeDiagram highlightsLastStroke strokes={strokes.slice(0, index + 1)} size={43} />
+            <StrokeDiagram highlightsLastStroke strokes={strokes.slice(0, index + 1)} size={42} />
             <Text variant="tab" color="tertiary" className="absolute left-1 top-0">
               {index + 1}
             </Text>

@@ -50,15 +50,16 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Schemas['
         <Text variant="caption" color="tertiary" className="shrink-0 grow pr-3">
           {`\u00a0· ${formatRelativeTime(thread.lastActivityAt)}`}
         </Text>
-        <Icon source={MessageSquare} size={16} color="tertiary" />
-        <Text
-          variant="caption"
-          color="tertiary"
-          aria-label={t('forum.replyCount', { count: thread.replyCount })}
-          className="ml-1"
-        >
-          {formatNumber(thread.replyCount)}
-        </Text>
+        <View className="flex-row items-center gap-1">
+          <Icon source={MessageSquare} size={16} color="tertiary" />
+          <Text
+            variant="caption"
+            color="tertiary"
+            aria-label={t('forum.replyCount', { count: thread.replyCount })}
+          >
+            {formatNumber(thread.replyCount)}
+          </Text>
+        </View>
       </View>
     </Touchable>
   );
