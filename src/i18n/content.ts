@@ -10,7 +10,7 @@ export const content = defineTranslations({
     saved: 'Đã thêm vào mục Đã lưu.',
     unsaved: 'Đã bỏ lưu.',
     statuses: { hidden: 'Đang bị ẩn', closed: 'Đã đóng', sold: 'Đã bán' },
-    hiddenMessage: 'Chỉ tác giả và quản trị viên xem được nội dung này.',
+    hiddenMessage: 'Chỉ người đăng và quản trị viên mới xem được nội dung này.',
     decisions: { hide: 'Ẩn nội dung', restore: 'Khôi phục' },
     decided: { hide: 'Đã ẩn nội dung.', restore: 'Nội dung đang được hiển thị.' },
     deletion: {

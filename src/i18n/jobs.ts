@@ -14,7 +14,7 @@ export const jobs = defineTranslations({
     search: 'Tìm công việc, công ty',
     empty: 'Chưa có tin nào đang tuyển',
     emptyHints: {
-      japanese: 'Công ty bạn cần người biết tiếng Nhật? Hãy đăng tin để mọi người ứng tuyển.',
+      japanese: 'Công ty bạn cần người biết tiếng Nhật? Hãy đăng tin tuyển dụng.',
       baito: 'Chỗ bạn làm thêm đang thiếu người? Hãy đăng tin để giới thiệu cho mọi người.',
     },
     minHourlyWage: 'Lương giờ tối thiểu',

@@ -19,7 +19,7 @@ export const market = defineTranslations({
     seller: 'Người bán',
     messageSeller: 'Nhắn tin cho người bán',
     safetyNote:
-      'Hasu không có thanh toán trong ứng dụng. Đừng chuyển tiền trước: hãy gặp ở nơi đông người, xem hàng rồi mới trả tiền.',
+      'Hasu không hỗ trợ thanh toán. Đừng chuyển tiền trước: hãy gặp ở nơi đông người, xem hàng rồi mới trả tiền.',
     newListing: { classified: 'Đăng tin', item: 'Thêm hàng' },
     editListing: 'Sửa tin rao',
     publish: 'Đăng bán',
@@ -39,7 +39,7 @@ export const market = defineTranslations({
     },
     filters: {
       currency: 'Tính giá bằng',
-      currencyHint: 'Tin ghi giá bằng loại tiền kia được quy đổi khi có tỷ giá.',
+      currencyHint: 'Giá bằng loại tiền khác được quy đổi khi có tỷ giá.',
       minPrice: 'Giá từ',
       maxPrice: 'Giá đến',
       maxPriceHint: 'Nhập 0 để chỉ xem đồ miễn phí.',
