@@ -91,7 +91,7 @@ export const places = defineTranslations({
     empty: 'スポットはまだありません',
     emptyHint: '運営が登録した学校や会社、駅、スーパーがここに表示されます。',
     switchTo: { VN: 'ベトナムで探す', JP: '日本で探す' },
-    locationOffer: '名前順で表示中です。位置情報を許可すると近い順に並びます。',
+    locationOffer: '名前順です。位置情報を使うと近い順になります。',
     location: {
       blocked: '設定でHasuに位置情報の使用を許可してください。',
       disabled: '端末の位置情報がオフです。オンにして再試行してください。',

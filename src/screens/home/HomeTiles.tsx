@@ -30,7 +30,7 @@ export function HomeTiles() {
           onPress={() => navigation.navigate(screen)}
           className="flex-1 items-center gap-1.5"
         >
-          <View className="aspect-square w-3/4 max-w-[52px] items-center justify-center rounded-card bg-muted">
+          <View className="aspect-square max-h-[52px] w-3/4 max-w-[52px] items-center justify-center rounded-card bg-muted">
             <Icon source={icon} size={24} />
           </View>
           <Text variant="caption" className="text-center">
