@@ -155,7 +155,7 @@ describe('moderation', () => {
     const moderator = await createMember({ role: 'moderator' });
     const unreported = await postMessage(sender, conversation);
     const reported = await postMessage(sender, conversation, { text: 'Chuyển tiền trước nhé' });
-    await reportContent(recipient, 'message', reported.id).expect(204);
+    await reportContent(recipient, 'message', reported.id).expect(201);
 
     expect(await listAllItems(moderator.api, '/moderation/reports')).toMatchObject([
       { body: 'Chuyển tiền trước nhé' },
@@ -168,7 +168,7 @@ describe('moderation', () => {
     const { sender, recipient, conversation } = await createPair(createMember);
     const moderator = await createMember({ role: 'moderator' });
     const { id } = await postMessage(sender, conversation);
-    await reportContent(recipient, 'message', id).expect(204);
+    await reportContent(recipient, 'message', id).expect(201);
     await postDecision(moderator, 'hide', 'message', id).expect(204);
 
     const path = getMessagesPath(conversation);

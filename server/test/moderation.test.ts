@@ -16,7 +16,7 @@ const moderator = await createMember({ role: 'moderator' });
 const reporters = [await createMember(), await createMember(), await createMember()];
 
 const reportByAll = (targetType, targetId) =>
-  Promise.all(reporters.map((member) => reportContent(member, targetType, targetId).expect(204)));
+  Promise.all(reporters.map((member) => reportContent(member, targetType, targetId).expect(201)));
 
 async function createHiddenThread() {
   const thread = await createThread(author);
@@ -46,7 +46,7 @@ describe('reports', () => {
   test('repeated reports by two members hide nothing', async () => {
     const { id } = await createThread(author);
     for (const index of [0, 0, 1, 1])
-      await reportContent(reporters[index], 'thread', id).expect(204);
+      await reportContent(reporters[index], 'thread', id).expect(201);
     await guest.get(`/threads/${id}`).expect(200);
   });
 
@@ -54,7 +54,7 @@ describe('reports', () => {
     const { id } = await createThread(author);
     for (let index = 0; index < 3; index++) {
       const member = await createMember();
-      await reportContent(member, 'thread', id).expect(204);
+      await reportContent(member, 'thread', id).expect(201);
       await member.api.delete('/me');
     }
     await guest.get(`/threads/${id}`).expect(200);
@@ -148,7 +148,7 @@ describe('bans', () => {
 
   test('a ban resolves the reports on the member', async () => {
     const member = await createMember();
-    await reportContent(reporters[0], 'member', member.id).expect(204);
+    await reportContent(reporters[0], 'member', member.id).expect(201);
     await moderator.api.put(`/moderation/bans/${member.id}`);
     expect(await findInQueue(member.id)).toBeUndefined();
   });

@@ -42,8 +42,8 @@ await member.api
   .post(`/dictionary/entries/${entryId}/corrections`)
   .send({ meaning: 'con miu', senseNumber: 1 })
   .expect(201);
-await reportContent(member, 'member', accountIds.engineer).expect(204);
-await reportContent(member, 'member', accountIds.student).expect(204);
+await reportContent(member, 'member', accountIds.engineer).expect(201);
+await reportContent(member, 'member', accountIds.student).expect(201);
 await postDecision(moderator, 'hide', 'member', accountIds.student).expect(204);
 
 const PARAMETER_VALUES = {

@@ -30,7 +30,7 @@ const contentApi = baseApi.injectEndpoints({
       }),
       invalidatesTags: ['Content'],
     }),
-    createReport: build.mutation<void, RequestBody<'createReport'>>({
+    createReport: build.mutation<Schemas['Report'], RequestBody<'createReport'>>({
       query: (data) => ({ method: 'POST', url: '/reports', data }),
       invalidatesTags: ['Content'],
     }),

@@ -29,12 +29,20 @@ function CityPicker({ country, onSelect }: CityPickerProps) {
   const q = useDebouncedValue(text.trim());
   const query = useCachedQuery(q ? null : ['cities', country], useListCitiesQuery({ q, country }));
 
+  function describeLocation(city: City): string {
+    const countryName = t(`common.countries.${city.country}`);
+    const regionName = getLocalName(city.region, language);
+    return regionName === getLocalName(city, language)
+      ? countryName
+      : `${regionName} · ${countryName}`;
+  }
+
   function renderCity(city: City) {
     return (
       <MenuRow
         key={city.id}
         title={getLocalName(city, language)}
-        description={`${getLocalName(city.region, language)} · ${t(`common.countries.${city.country}`)}`}
+        description={describeLocation(city)}
         trailingIcon={null}
         onPress={() => onSelect(city)}
       />

@@ -8,7 +8,7 @@ import type { SampleContext } from './sampleContext.js';
 const SAVED_WORDS = ['残業', '在留カード', '給料', '引っ越す', '病院', '申し込む', '家賃', '丁寧'];
 
 const CORRECTIONS = [
-  { word: '勉強机', meanings: ['bàn học'], note: 'Bàn học của trẻ em ở nhà.' },
+  { word: '勉強机', meanings: ['bàn học', 'bàn học sinh'], note: 'Bàn học của trẻ em ở nhà.' },
   { word: '社宅', meanings: ['nhà công ty cấp', 'ký túc xá công ty'], note: '' },
 ];
 

@@ -74,7 +74,7 @@ export function CsvPreview<Row extends PreviewRow>({ preview, describeRow }: Csv
   }
 
   const summary = OUTCOMES.filter((outcome) => counts[outcome] > 0).map(
-    (outcome) => `${t(`csvImport.outcomes.${outcome}`)} ${counts[outcome]}`,
+    (outcome) => `${t(`csvImport.outcomes.${outcome}`)}: ${counts[outcome]}`,
   );
   const rowCount = OUTCOMES.reduce((sum, outcome) => sum + counts[outcome], 0);
   return (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { FieldProps } from '../../hooks/useForm';
+import { useFormatters } from '../../hooks/useFormatters';
 import { countCharacters } from '../../lib/fieldValidation';
 import { Text } from '../Text';
 import { TextInput, type TextInputProps } from '../TextInput';
@@ -15,9 +16,10 @@ export interface TextFieldProps
 }
 
 function CharacterCounter({ count, limit }: { count: number; limit: number }) {
+  const { formatNumber } = useFormatters();
   return (
     <Text variant="caption" color={count > limit ? 'danger' : 'tertiary'}>
-      {count}/{limit}
+      {formatNumber(count)}/{formatNumber(limit)}
     </Text>
   );
 }

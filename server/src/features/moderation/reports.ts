@@ -4,7 +4,7 @@ import { queryOptionalRow, queryRow } from '../../database/query.js';
 import { ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { lockContent, type LockedContent } from '../content/lockContent.js';
 import { logModerationAction } from './actionLog.js';
-import type { ReportInput } from './schemas.js';
+import type { Report, ReportInput } from './schemas.js';
 import { setHidden } from './setHidden.js';
 
 const AUTO_HIDE_REPORTER_COUNT = 3;
@@ -17,6 +17,16 @@ export async function hasReport(database: Queryable, targetId: string, reporterI
     [targetId, reporterId],
   );
   return report !== undefined;
+}
+
+export function getReport(database: Queryable, targetId: string, reporterId: string) {
+  return queryRow<Report>(
+    database,
+    `SELECT target_type AS "targetType", target_id AS "targetId", reporter_id AS "reporterId",
+       reason, note, resolved
+     FROM reports WHERE target_id = $1 AND reporter_id = $2`,
+    [targetId, reporterId],
+  );
 }
 
 /** Deleted accounts do not count, or one person could sign up three times with one email. */

@@ -8,8 +8,14 @@ import { listModerationActions } from './actionLog.js';
 import { listBannedMembers, setBanned } from './bans.js';
 import { applyDecision } from './decisions.js';
 import { listReportedItems } from './queue.js';
-import { submitReport } from './reports.js';
-import { actionPageSchema, decisionSchema, queuePageSchema, reportInputSchema } from './schemas.js';
+import { getReport, submitReport } from './reports.js';
+import {
+  actionPageSchema,
+  decisionSchema,
+  queuePageSchema,
+  reportInputSchema,
+  reportSchema,
+} from './schemas.js';
 
 const createReport = defineRoute({
   method: 'post',
@@ -19,10 +25,13 @@ const createReport = defineRoute({
   access: 'member',
   rateLimit: { name: 'report', max: 60, windowMs: HOUR_MS },
   body: reportInputSchema,
+  status: 201,
+  response: reportSchema,
   handler: (context) =>
-    runTransaction(context.database, (transaction) =>
-      submitReport(transaction, context, context.body),
-    ),
+    runTransaction(context.database, async (transaction) => {
+      await submitReport(transaction, context, context.body);
+      return getReport(transaction, context.body.targetId, context.viewer.id);
+    }),
 });
 
 const listReports = defineRoute({

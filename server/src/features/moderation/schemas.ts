@@ -22,6 +22,10 @@ export const reportInputSchema = z
   })
   .meta({ id: 'ReportInput' });
 
+export const reportSchema = reportInputSchema
+  .extend({ note: z.string(), reporterId: idSchema, resolved: z.boolean() })
+  .meta({ id: 'Report' });
+
 export const decisionSchema = z
   .object({
     targetType: reportableTypeSchema,
@@ -80,6 +84,7 @@ const moderationActionSchema = z
 export const actionPageSchema = createPageSchema('ModerationActionPage', moderationActionSchema);
 
 export type ReportInput = z.output<typeof reportInputSchema>;
+export type Report = z.output<typeof reportSchema>;
 export type Decision = z.output<typeof decisionSchema>;
 export type QueueItem = z.output<typeof queueItemSchema>;
 export type ModerationAction = z.output<typeof moderationActionSchema>;
