@@ -11,5 +11,5 @@ CREATE TABLE saved_words (
   PRIMARY KEY (user_id, entry_id)
 );
 CREATE INDEX ON saved_words (user_id, saved_at, entry_id) WHERE removed_at IS NULL;
-CREATE INDEX ON saved_words (user_id, due_at) WHERE removed_at IS NULL;
+CREATE INDEX ON saved_words (user_id, (review_count = 0), due_at, entry_id) WHERE removed_at IS NULL;
 CREATE INDEX ON saved_words (removed_at) WHERE removed_at IS NOT NULL;
