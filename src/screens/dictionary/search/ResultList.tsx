@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { Divider } from '../../../components/Divider';
 import { DictionaryCredit } from '../DictionaryCredit';
 import type { WordRowHandlers } from '../WordRow';
@@ -14,7 +14,8 @@ interface ResultListProps extends WordRowHandlers {
   empty?: ReactElement;
 }
 
-export function ResultList({ results, query, header, empty, ...handlers }: ResultListProps) {
+export const ResultList = memo(function ResultList(props: ResultListProps) {
+  const { results, query, header, empty, ...handlers } = props;
   const listRef = useRef<FlashListRef<Result>>(null);
 
   useEffect(() => {
@@ -41,4 +42,4 @@ export function ResultList({ results, query, header, empty, ...handlers }: Resul
       keyboardDismissMode="on-drag"
     />
   );
-}
+});

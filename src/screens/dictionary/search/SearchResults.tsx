@@ -15,6 +15,8 @@ import { useSearch } from './useSearch';
 
 /** After this wait for a response, the previous query's rows fade. */
 const SLOW_RESPONSE_MS = 700;
+/** One element, so that the list does not render again while a request is pending. */
+const NO_MATCH = <NoMatch />;
 
 interface SearchResultsProps extends SearchRequest {
   isSubmitted: boolean;
@@ -63,7 +65,7 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
         <ResultList
           results={results}
           query={lookup?.query ?? query}
-          empty={<NoMatch />}
+          empty={NO_MATCH}
           onOpen={openResult}
           onSave={recordSelection}
         />
