@@ -53,8 +53,9 @@ it('finds the Japanese word for a Vietnamese query', async () => {
 
 it('labels the English meanings of a rare word as untranslated', async () => {
   const app = await renderDictionary();
-  await typeQuery(app, '鰾膠');
+  await typeQuery(app, '蜻蛉玉');
   expect((await screen.findAllByText(app.t('dictionary.untranslated')))[0]).toBeVisible();
+  expect(screen.getByText('glass bead')).toBeVisible();
 });
 
 it('says that nothing matches', async () => {

@@ -21,3 +21,9 @@ const printWarning = console.warn;
 console.warn = (...values: unknown[]) => {
   if (values[0] !== "Couldn't find the scrollable node handle id!") printWarning(...values);
 };
+
+// A real server responds at any time, also between two awaited steps, where no `act` is open.
+const printError = console.error;
+console.error = (...values: unknown[]) => {
+  if (!String(values[0]).includes('was not wrapped in act')) printError(...values);
+};
