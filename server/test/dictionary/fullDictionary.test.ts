@@ -147,7 +147,7 @@ describe('search', () => {
     ['tôi bị đau bụng', '私 腹痛'],
     ['袋はいりますか', '袋 は いる'],
     ['おなかがいたいです', 'お腹 が 痛い'],
-    ['8時に駅で', '時 に 駅 で'],
+    ['8時に駅で', '8時 に 駅 で'],
   ])('splits %s into %s', async (query, words) => {
     expect((await searchWords(query)).join(' ')).toBe(words);
   });

@@ -28,6 +28,7 @@ export function buildVacancySql(alias: string, country: Country) {
   const today = `($2::timestamptz AT TIME ZONE '${TIME_ZONES[country]}')::date`;
   const isOpen = `${alias}.open_through >= ${today}`;
   return {
+    today,
     isOpen,
     status: `CASE WHEN ${isOpen} THEN 'open' ELSE 'closed' END`,
     /** `parameter` is the placeholder of a `VacancyStatus`, or of null for no filter. */

@@ -65,6 +65,8 @@ export async function listOrders({ database, clock, viewer }: ViewerContext, que
     {
       sql: `${ORDERS_SQL}
             WHERE ${vacancySql.buildStatusFilter('$3')}
+              -- Implied by the status, and lets the index scan start after the expired orders.
+              AND ($3 IS DISTINCT FROM 'open' OR o.deadline >= ${vacancySql.today})
               AND ($4::text IS NULL OR lower(o.field) = lower($4 COLLATE "vi-x-icu"))
               AND ($5::text IS NULL OR o.prefecture = $5)
               AND ($6::integer IS NULL OR o.salary_jpy >= $6)
