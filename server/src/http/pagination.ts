@@ -74,9 +74,9 @@ export async function queryPage<Row extends object>(
       )
     : buildPageSql(sql, cursorSql);
   const keysSql = columns.map((column) => `${column}::text`).join();
-  const pageSql = `SELECT page.*, ARRAY[${keysSql}] AS "cursorKeys" ${sourceSql}`;
+  const pageSql = `SELECT page.*, json_build_array(${keysSql})::text AS "cursorJson" ${sourceSql}`;
 
-  const rows = await queryRows<Row & { cursorKeys?: string[] }>(
+  const rows = await queryRows<Row & { cursorJson?: string }>(
     database,
     // A generic plan needs the limit as a literal, so only one page size is prepared.
     isPrepared && limit === DEFAULT_PAGE_SIZE ? prepareStatement(pageSql) : pageSql,
@@ -87,11 +87,12 @@ export async function queryPage<Row extends object>(
   });
 
   const items = rows.slice(0, limit);
-  const nextKeys = rows.length > limit ? items.at(-1)?.cursorKeys : undefined;
-  for (const item of items) delete item.cursorKeys;
+  const nextJson = rows.length > limit ? items.at(-1)?.cursorJson : undefined;
+  // JSON omits undefined, and `delete` would make the rows slow to copy.
+  for (const item of items) item.cursorJson = undefined;
   return {
     items,
-    nextCursor: nextKeys ? Buffer.from(JSON.stringify(nextKeys)).toString('base64url') : null,
+    nextCursor: nextJson ? Buffer.from(nextJson).toString('base64url') : null,
   };
 }
 

@@ -1,9 +1,11 @@
 import type { Config } from '../../config.js';
 import type { ViewerContext } from '../../context.js';
+import { buildOptionalFilterSql } from '../../database/optionalFilter.js';
 import type { Queryable } from '../../database/pool.js';
 import { prepareStatement, queryOptionalRow } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
+import { buildScannedMatchSql, isFrequentTerm } from '../../text/frequentTerms.js';
 import { buildSearchQuery, buildSearchVector } from '../../text/textSearch.js';
 import { buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
 import { attachMedia, buildMediaIdsSql } from '../media/attachments.js';
@@ -11,7 +13,6 @@ import { buildMediaUrl } from '../media/urls.js';
 import { buildIsSavedSql } from '../saved/queries.js';
 import { buildAuthorSql, toAuthor, type AuthorRow } from '../users/author.js';
 import type { Thread, ThreadInput, ThreadQuery } from './schemas.js';
-import { buildSearchFilterSql } from './threadSearch.js';
 
 interface ThreadRow extends Omit<Thread, 'author' | 'imageUrls' | 'thumbnailUrls'> {
   author: AuthorRow;
@@ -41,11 +42,23 @@ function toThread(config: Config, { author, mediaIds, ...row }: ThreadRow): Thre
 
 export async function listThreads({ database, config, viewer }: ViewerContext, query: ThreadQuery) {
   const searchQuery = buildSearchQuery(query.q);
-  const searchFilterSql = await buildSearchFilterSql(database, searchQuery, query.topic);
+  const topicSql = buildOptionalFilterSql(query.topic, '$2::text', 'topic = $2');
+  const sampleSql = `SELECT search_vector FROM threads WHERE ${topicSql} ORDER BY last_activity_at DESC`;
+  const isRareTerm =
+    searchQuery !== null &&
+    !(await isFrequentTerm(database, searchQuery, { sampleSql, scope: query.topic }));
+  const matchSql = isRareTerm
+    ? `t.id = ANY (ARRAY(SELECT id FROM threads WHERE search_vector @@ $3 AND ${topicSql}))`
+    : buildOptionalFilterSql(
+        searchQuery,
+        '$3::tsquery',
+        buildScannedMatchSql('t.search_vector', '$3'),
+      );
   const page = await queryPage<ThreadRow>(
     database,
     {
-      sql: `${VISIBLE_THREADS_SQL} AND ($2::text IS NULL OR t.topic = $2) AND ${searchFilterSql}`,
+      sql: `${VISIBLE_THREADS_SQL} AND ${topicSql} AND ${matchSql}`,
+      isPrepared: !isRareTerm,
       values: [viewer?.id, query.topic, searchQuery],
       orderBy: ['lastActivityAt', 'id'],
       direction: 'DESC',

@@ -1,9 +1,11 @@
 import type { Config } from '../../config.js';
 import type { ViewerContext } from '../../context.js';
+import { buildOptionalFilterSql } from '../../database/optionalFilter.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
+import { buildScannedMatchSql, isFrequentTerm } from '../../text/frequentTerms.js';
 import { buildSearchQuery } from '../../text/textSearch.js';
 import { findCity } from '../cities/cityList.js';
 import { buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
@@ -54,18 +56,32 @@ function toListingSummary(config: Config, { cityId, mediaIds, ...row }: SummaryR
 export async function listListings(context: ViewerContext, query: ListingQuery) {
   const { database, config, viewer } = context;
   const { kind, status, shopId, cityId, q } = query;
-  const values = [viewer?.id, kind, status, shopId, cityId, buildSearchQuery(q)];
+  const searchQuery = buildSearchQuery(q);
+  const values = [viewer?.id, kind, status, shopId, cityId, searchQuery];
   const priceFilter = await buildPriceFilter(database, query, values.length + 1);
+  const kindSql = buildOptionalFilterSql(kind, '$2::text', 'kind = $2');
+  const sampleSql = `SELECT search_vector FROM listings WHERE ${kindSql} ORDER BY created_at DESC`;
+  // With a price range, the best plan depends on the values.
+  const isScanInListOrder =
+    priceFilter.values.length === 0 &&
+    (searchQuery === null ||
+      (!cityId &&
+        !shopId &&
+        (await isFrequentTerm(database, searchQuery, { sampleSql, scope: kind }))));
+  const matchSql = isScanInListOrder
+    ? buildScannedMatchSql('l.search_vector', '$6')
+    : 'l.search_vector @@ $6';
   const page = await queryPage<SummaryRow>(
     database,
     {
       sql: `SELECT ${SUMMARY_COLUMNS_SQL} FROM ${LISTINGS_SQL}
             WHERE ${buildVisibilitySql('l')} AND ${priceFilter.sql}
-              AND ($2::text IS NULL OR l.kind = $2)
-              AND CASE WHEN $3::text IS NULL THEN l.status <> 'closed' ELSE l.status = $3 END
-              AND ($4::uuid IS NULL OR l.shop_id = $4)
-              AND ($5::text IS NULL OR l.city_id = $5)
-              AND ($6::tsquery IS NULL OR l.search_vector @@ $6)`,
+              AND ${kindSql}
+              AND ${status ? 'l.status = $3' : "$3::text IS NULL AND l.status <> 'closed'"}
+              AND ${buildOptionalFilterSql(shopId, '$4::uuid', 'l.shop_id = $4')}
+              AND ${buildOptionalFilterSql(cityId, '$5::text', 'l.city_id = $5')}
+              AND ${buildOptionalFilterSql(searchQuery, '$6::tsquery', matchSql)}`,
+      isPrepared: isScanInListOrder,
       values: [...values, ...priceFilter.values],
       orderBy: ['createdAt', 'id'],
       direction: 'DESC',

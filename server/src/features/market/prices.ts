@@ -1,5 +1,5 @@
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { prepareStatement, queryOptionalRow } from '../../database/query.js';
 import { MAX_PRICE_VND, type ListingInput, type ListingQuery } from './schemas.js';
 
 type PriceQuery = Pick<ListingQuery, 'currency' | 'minPrice' | 'maxPrice'>;
@@ -16,8 +16,9 @@ export function normalizePrices({ priceJpy, priceVnd }: Prices): Prices {
 async function findDongPerYen(database: Queryable): Promise<number | undefined> {
   const quote = await queryOptionalRow<{ rate: number }>(
     database,
-    "SELECT buy_vnd::float8 AS rate FROM rate_quotes WHERE code = 'JPY' ORDER BY at DESC LIMIT 1",
-    [],
+    prepareStatement(
+      "SELECT buy_vnd::float8 AS rate FROM rate_quotes WHERE code = 'JPY' ORDER BY at DESC LIMIT 1",
+    ),
   );
   return quote?.rate;
 }
