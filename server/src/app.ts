@@ -1,5 +1,5 @@
 import express, { type Express, type RequestHandler } from 'express';
-import helmet from 'helmet';
+import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import type { Context } from './context.js';
 import { createErrorHandler, handleUnknownRoute } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
@@ -11,7 +11,12 @@ export function createApp(context: Context, middleware: RequestHandler[] = []): 
   app.disable('etag');
   app.disable('x-powered-by');
 
-  app.use(createRequestLogger(context.logger), helmet(), ...middleware);
+  app.use(
+    createRequestLogger(context.logger),
+    strictTransportSecurity(),
+    xContentTypeOptions(),
+    ...middleware,
+  );
   for (const route of context.features.flatMap((feature) => feature.routes)) {
     mountRoute(app, route, context);
   }

@@ -19,3 +19,8 @@ test("follows the browser's language by default", async () => {
   const { text } = await guest.get('/legal/privacy').set('Accept-Language', 'ja-JP,en;q=0.8');
   expect(text).toContain('プライバシーポリシー');
 });
+
+test('a page forbids inline scripts', async () => {
+  const { headers } = await guest.get('/legal/terms').expect(200);
+  expect(headers['content-security-policy']).toContain("script-src 'self'");
+});

@@ -1,4 +1,5 @@
 import type { Express } from 'express';
+import helmet from 'helmet';
 import { MINUTE_MS } from '../clock.js';
 import type { Context } from '../context.js';
 import { authorizeRequest } from './access.js';
@@ -14,7 +15,10 @@ export function mountRoute(app: Express, route: Route, context: Context): void {
   const writeLimit = { name: 'write', max: context.config.WRITES_PER_MINUTE, windowMs: MINUTE_MS };
   const rateLimit = route.rateLimit ?? (route.method === 'get' ? undefined : writeLimit);
 
-  app[route.method](route.path, async (request, response) => {
+  // Helmet's other headers protect what a browser renders, which excludes JSON.
+  const documentHeaders = route.responseType ? [helmet()] : [];
+
+  app[route.method](route.path, ...documentHeaders, async (request, response) => {
     const viewer =
       route.access === 'public' ? null : await authorizeRequest(context, request, route.access);
     if (viewer) response.setHeader('Cache-Control', 'no-store');

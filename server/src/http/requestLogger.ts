@@ -1,15 +1,15 @@
-import type { Request, RequestHandler, Response } from 'express';
+import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { pinoHttp } from 'pino-http';
 
 /** Logs no header, query string or body: they hold tokens, signatures and users' text. */
 export function createRequestLogger(logger: Logger): RequestHandler {
-  return pinoHttp<Request, Response>({
-    logger,
-    wrapSerializers: false,
-    serializers: {
-      req: (request: Request) => ({ method: request.method, path: request.path }),
-      res: (response: Response) => ({ status: response.statusCode }),
-    },
-  });
+  return ({ method, path }, response, next) => {
+    const startTime = performance.now();
+    response.on('close', () => {
+      const durationMs = Math.round(performance.now() - startTime);
+      const outcome = response.writableEnded ? 'Request completed' : 'Request aborted';
+      logger.info({ method, path, status: response.statusCode, durationMs }, outcome);
+    });
+    next();
+  };
 }

@@ -27,7 +27,7 @@ export async function listPeople({ database, config, viewer }: MemberContext, qu
               ${buildAuthorSql('u.id')} AS author,
               km AS "distanceKm", coalesce(km, 'Infinity') AS "sortDistance"
             FROM users u, round(convert_chord_to_km(
-              to_unit_vector(u.approx_lat, u.approx_lng) <-> to_unit_vector($2, $3)
+              u.approx_unit_vector <-> to_unit_vector($2, $3)
             )) km
             WHERE u.discoverable AND NOT u.banned AND NOT u.hidden AND u.deleted_at IS NULL
               AND u.id <> $1
