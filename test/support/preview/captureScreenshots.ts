@@ -7,7 +7,7 @@ import { runMain } from '../../../dev/scripts/runMain';
 import type { Scenario, ScenarioFile } from './Scenario';
 import { startPreview, type Preview } from './startPreview';
 import { takeScreenshot } from './takeScreenshot';
-import { getVariant, VARIANTS, type Variant } from './variants';
+import { DEFAULT_VARIANTS, getVariant, type Variant } from './variants';
 import { writeContactSheets, type Screenshot } from './writeContactSheets';
 
 const SCENARIO_DIRECTORY = path.join(PROJECT_ROOT, 'test/screenshots');
@@ -78,7 +78,7 @@ runMain(async () => {
   const { values } = parseArgs({
     options: { only: { type: 'string' }, variants: { type: 'string' }, match: { type: 'string' } },
   });
-  const variants = values.variants?.split(',').map(getVariant) ?? VARIANTS;
+  const variants = values.variants?.split(',').map(getVariant) ?? DEFAULT_VARIANTS;
   const namePattern = new RegExp(values.match ?? '');
   const features = (await loadFeatures(values.only?.split(',')))
     .map((feature) => ({

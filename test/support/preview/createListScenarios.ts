@@ -1,3 +1,4 @@
+import { EMPTY_PAGE } from './emptyPage';
 import { clickButton, fillInput, waitForText } from './pageActions';
 import type { Scenario, ScenarioContext } from './Scenario';
 
@@ -15,7 +16,7 @@ export function createListScenarios({ path, openList, searchKey }: FilteredList)
     { name: 'list-loading', prepare: ({ network }) => network.stallRequests(path), run: openList },
     {
       name: 'list-empty',
-      prepare: ({ network }) => network.stubResponse(path, { items: [], nextCursor: null }),
+      prepare: ({ network }) => network.stubResponse(path, EMPTY_PAGE),
       run: openList,
     },
     { name: 'list-error', prepare: ({ network }) => network.failRequests(path), run: openList },

@@ -1,5 +1,6 @@
 import type { Browser, Page } from 'playwright-core';
 import type { Session } from '../server/startServer';
+import { emulateFontScale } from './emulateFontScale';
 import type { Variant } from './variants';
 
 const ACTION_TIMEOUT_MS = 20_000;
@@ -16,7 +17,7 @@ export async function openAppPage(
   browser: Browser,
   { previewUrl, variant, session }: AppPageOptions,
 ): Promise<Page> {
-  const { language, theme, viewport, safeAreaInsets } = variant;
+  const { language, theme, viewport, safeAreaInsets, fontScale } = variant;
   const storedValues = { settings: { language, theme }, ...(session && { session }) };
   const localStorage = Object.entries(storedValues).map(([name, value]) => ({
     name,
@@ -42,5 +43,6 @@ export async function openAppPage(
   const page = await context.newPage();
   const devTools = await context.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+  await emulateFontScale(page, fontScale);
   return page;
 }

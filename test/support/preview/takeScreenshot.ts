@@ -9,11 +9,13 @@ export async function takeScreenshot(page: Page): Promise<Buffer> {
   await page.locator('#root > *').first().waitFor();
   // The pointer would otherwise leave the last control in its hover state.
   await page.mouse.move(0, 0);
-  let previousImage: Buffer | undefined;
-  for (let attempt = 1; ; attempt++) {
+  let previousFrame: Buffer | undefined;
+  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
     await sleep(SETTLE_INTERVAL_MS);
-    const image = await page.screenshot();
-    if (previousImage?.equals(image) || attempt === MAX_ATTEMPTS) return image;
-    previousImage = image;
+    // A half-size JPEG is encoded several times faster than the final PNG.
+    const frame = await page.screenshot({ type: 'jpeg', scale: 'css' });
+    if (previousFrame?.equals(frame)) break;
+    previousFrame = frame;
   }
+  return page.screenshot();
 }
