@@ -111,6 +111,28 @@ test('allows an immediate retry after an SMTP failure', async () => {
   await verifyCode(await requestCode(email)).expect(200);
 });
 
+test('requests that fail during an SMTP outage do not use up the hourly limit', async () => {
+  const email = createEmail();
+  const sendMail = vi.spyOn(context.mailer, 'sendMail');
+  for (let count = 0; count < 11; count++) {
+    sendMail.mockRejectedValueOnce(new Error('ECONNREFUSED'));
+    await postCode(email).expect(503);
+  }
+  await verifyCode(await requestCode(email)).expect(200);
+});
+
+test('does not accept a code that SMTP has not accepted yet', async () => {
+  const email = createEmail();
+  let status;
+  vi.spyOn(context.mailer, 'sendMail').mockImplementationOnce(async ({ text }) => {
+    ({ status } = await verifyCode({ email, code: text.match(/\d{6}/)[0] }));
+    throw new Error('ETIMEDOUT');
+  });
+
+  await postCode(email).expect(503);
+  expect(status).toBe(401);
+});
+
 test('stores neither codes nor tokens in plain text', async () => {
   const { code } = await requestCode();
   const { token } = await createMember();

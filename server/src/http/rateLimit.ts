@@ -1,4 +1,6 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { MINUTE_MS } from '../clock.js';
+import type { Config } from '../config.js';
 import type { Context } from '../context.js';
 import type { Database } from '../database/pool.js';
 import { RateLimitError } from './errors.js';
@@ -10,9 +12,13 @@ export interface RateLimit {
   windowMs: number;
 }
 
-/** Counts one use by `subject` (an account id, email hash or IP address); throws 429 past `max`. */
-export async function enforceRateLimit(database: Database, limit: RateLimit, subject: string) {
-  const limiter = new RateLimiterPostgres({
+/** All of an account's writes share the counter `write`, over HTTP and the socket. */
+export function getWriteLimit(config: Config, name = 'write'): RateLimit {
+  return { name, max: config.WRITES_PER_MINUTE, windowMs: MINUTE_MS };
+}
+
+function createLimiter(database: Database, limit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: database,
     storeType: 'pool',
     tableName: 'rate_limits',
@@ -22,12 +28,21 @@ export async function enforceRateLimit(database: Database, limit: RateLimit, sub
     points: limit.max,
     duration: limit.windowMs / 1000,
   });
+}
+
+/** Counts one use by `subject` (an account id, email hash or IP address); throws 429 past `max`. */
+export async function enforceRateLimit(database: Database, limit: RateLimit, subject: string) {
   try {
-    await limiter.consume(subject);
+    await createLimiter(database, limit).consume(subject);
   } catch (rejection) {
     if (rejection instanceof RateLimiterRes) throw new RateLimitError(rejection.msBeforeNext);
     throw rejection;
   }
+}
+
+/** Takes back one use that `enforceRateLimit` counted. */
+export async function refundRateLimit(database: Database, limit: RateLimit, subject: string) {
+  await createLimiter(database, limit).reward(subject);
 }
 
 export async function deleteExpiredRateLimits({ database, clock }: Context): Promise<void> {

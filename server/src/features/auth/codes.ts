@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { addMilliseconds, MINUTE_MS } from '../../clock.js';
-import type { Context } from '../../context.js';
+import type { Dependencies } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow } from '../../database/query.js';
 import { ApiError, RateLimitError } from '../../http/errors.js';
@@ -13,16 +13,16 @@ export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const RESEND_COOLDOWN_MS = MINUTE_MS;
 const MAX_ATTEMPTS = 5;
 
-function hashCode({ config }: Context, email: string, code: string): Buffer {
+function hashCode({ config }: Dependencies, email: string, code: string): Buffer {
   return computeKeyedHash(config, 'code', `${email}:${code}`);
 }
 
-function getExpiryCutoff({ clock }: Context): Date {
+function getExpiryCutoff({ clock }: Dependencies): Date {
   return addMilliseconds(clock.now(), -CODE_LIFETIME_MS);
 }
 
 /** Throws 429 if the email's previous code is too recent. */
-export async function assertCooldownElapsed({ database, clock }: Context, emailHash: Buffer) {
+export async function assertCooldownElapsed({ database, clock }: Dependencies, emailHash: Buffer) {
   const previous = await queryOptionalRow<{ sentAt: string }>(
     database,
     'SELECT sent_at AS "sentAt" FROM sign_in_codes WHERE email_hash = $1',
@@ -33,23 +33,27 @@ export async function assertCooldownElapsed({ database, clock }: Context, emailH
   if (remainingMs > 0) throw new RateLimitError(remainingMs, 'code_cooldown');
 }
 
-/** Replaces the email's previous code, or throws 429 if a concurrent request just did. */
-async function storeCode({ database, clock }: Context, emailHash: Buffer, codeHash: Buffer) {
+/**
+ * Replaces the email's previous code, or throws 429 if a concurrent request just did. The code has
+ * no attempts until it is sent: a failed request is not rate-limited, so it must allow no guess.
+ */
+async function storeCode({ database, clock }: Dependencies, emailHash: Buffer, codeHash: Buffer) {
   const now = clock.now();
   const { rowCount } = await database.query(
     `INSERT INTO sign_in_codes (email_hash, code_hash, remaining_attempts, sent_at)
-     VALUES ($1, $2, $3, $4)
-     ON CONFLICT (email_hash) DO UPDATE SET code_hash = $2, remaining_attempts = $3, sent_at = $4
-     WHERE sign_in_codes.sent_at <= $5`,
-    [emailHash, codeHash, MAX_ATTEMPTS, now, addMilliseconds(now, -RESEND_COOLDOWN_MS)],
+     VALUES ($1, $2, 0, $3)
+     ON CONFLICT (email_hash) DO UPDATE SET code_hash = $2, remaining_attempts = 0, sent_at = $3
+     WHERE sign_in_codes.sent_at <= $4`,
+    [emailHash, codeHash, now, addMilliseconds(now, -RESEND_COOLDOWN_MS)],
   );
   if (rowCount === 0) throw new RateLimitError(RESEND_COOLDOWN_MS, 'code_cooldown');
 }
 
-export async function sendCode(context: Context, email: string, language: Language) {
+export async function sendCode(context: Dependencies, email: string, language: Language) {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const emailHash = hashEmail(context.config, email);
-  await storeCode(context, emailHash, hashCode(context, email, code));
+  const codeHash = hashCode(context, email, code);
+  await storeCode(context, emailHash, codeHash);
   try {
     await context.mailer.sendMail(
       buildCodeMail(email, language, code, CODE_LIFETIME_MS / MINUTE_MS),
@@ -60,6 +64,10 @@ export async function sendCode(context: Context, email: string, language: Langua
     await context.database.query('DELETE FROM sign_in_codes WHERE email_hash = $1', [emailHash]);
     throw new ApiError(503, 'mail_unavailable', 'The code could not be sent; try again');
   }
+  await context.database.query(
+    'UPDATE sign_in_codes SET remaining_attempts = $3 WHERE email_hash = $1 AND code_hash = $2',
+    [emailHash, codeHash, MAX_ATTEMPTS],
+  );
 }
 
 /**
@@ -68,7 +76,7 @@ export async function sendCode(context: Context, email: string, language: Langua
  */
 export async function consumeCode(
   transaction: Queryable,
-  context: Context,
+  context: Dependencies,
   { email, code }: { email: string; code: string },
 ): Promise<boolean> {
   const emailHash = hashEmail(context.config, email);
@@ -84,7 +92,7 @@ export async function consumeCode(
   return true;
 }
 
-export async function deleteExpiredCodes(context: Context): Promise<void> {
+export async function deleteExpiredCodes(context: Dependencies): Promise<void> {
   await context.database.query('DELETE FROM sign_in_codes WHERE sent_at <= $1', [
     getExpiryCutoff(context),
   ]);

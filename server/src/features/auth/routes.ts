@@ -2,7 +2,7 @@ import { HOUR_MS, SECOND_MS } from '../../clock.js';
 import { runTransaction } from '../../database/transaction.js';
 import { ApiError } from '../../http/errors.js';
 import { getPreferredLanguage } from '../../http/language.js';
-import { enforceRateLimit } from '../../http/rateLimit.js';
+import { enforceRateLimit, refundRateLimit } from '../../http/rateLimit.js';
 import { defineRoute } from '../../http/route.js';
 import { createSession } from '../../http/sessions.js';
 import { computeKeyedHash } from '../../keyedHash.js';
@@ -42,9 +42,14 @@ const requestCode = defineRoute({
     // First, so that taps during the cooldown do not use up the hourly limit.
     await assertCooldownElapsed(context, emailHash);
     await enforceRateLimit(database, CODES_PER_EMAIL, emailHash.toString('hex'));
-    await enforceRateLimit(database, CODES_PER_IP_ADDRESS, addressHash.toString('hex'));
-
-    await sendCode(context, body.email, body.language ?? getPreferredLanguage(request));
+    try {
+      await enforceRateLimit(database, CODES_PER_IP_ADDRESS, addressHash.toString('hex'));
+      await sendCode(context, body.email, body.language ?? getPreferredLanguage(request));
+    } catch (error) {
+      // Only sent codes count, or retries during an SMTP outage would lock the member out.
+      await refundRateLimit(database, CODES_PER_EMAIL, emailHash.toString('hex'));
+      throw error;
+    }
     return {
       resendAfterSeconds: RESEND_COOLDOWN_MS / SECOND_MS,
       expiresInSeconds: CODE_LIFETIME_MS / SECOND_MS,
