@@ -1,10 +1,9 @@
 import type { Express } from 'express';
 import helmet from 'helmet';
-import { MINUTE_MS } from '../clock.js';
 import type { Context } from '../context.js';
 import { authorizeRequest } from './access.js';
 import { createJsonParser } from './bodyParser.js';
-import { enforceRateLimit } from './rateLimit.js';
+import { enforceRateLimit, getWriteLimit } from './rateLimit.js';
 import { getSuccessStatus, RawResponse, type Route } from './route.js';
 import { parseInput } from './validation.js';
 
@@ -12,7 +11,7 @@ import { parseInput } from './validation.js';
 export function mountRoute(app: Express, route: Route, context: Context): void {
   const status = getSuccessStatus(route);
   const bodyParser = route.bodyParser ?? createJsonParser();
-  const writeLimit = { name: 'write', max: context.config.WRITES_PER_MINUTE, windowMs: MINUTE_MS };
+  const writeLimit = getWriteLimit(context.config);
   const rateLimit = route.rateLimit ?? (route.method === 'get' ? undefined : writeLimit);
 
   // Helmet's other headers protect what a browser renders, which excludes JSON.

@@ -1,10 +1,8 @@
 import type { Socket } from 'socket.io';
-import { MINUTE_MS } from '../../clock.js';
 import type { Context, MemberContext } from '../../context.js';
 import { assertAccess } from '../../http/access.js';
-import { toApiError } from '../../http/errorHandler.js';
-import { RateLimitError } from '../../http/errors.js';
-import { enforceRateLimit } from '../../http/rateLimit.js';
+import { reportError } from '../../http/errorHandler.js';
+import { enforceRateLimit, getWriteLimit } from '../../http/rateLimit.js';
 import { findViewerByToken } from '../../http/sessions.js';
 import { parseInput } from '../../http/validation.js';
 import { markConversationRead, sendMessage } from './actions.js';
@@ -12,22 +10,24 @@ import { getSessionRoom } from './events.js';
 import { readEventSchema, sendEventSchema } from './schemas.js';
 
 interface EventHandler {
+  event: string;
   access: 'signedIn' | 'member';
-  /** The counter that allows `WRITES_PER_MINUTE`; HTTP writes count as `write`. */
-  rateLimitName: string;
+  /** A counter of its own, in place of the account's shared one. */
+  rateLimitName?: string;
   handle(context: MemberContext, payload: unknown): Promise<object>;
 }
 
 /** An event's acknowledgement is its handler's result, or `{ error }`. */
-const EVENT_HANDLERS: Record<string, EventHandler> = {
-  'message:send': {
+const EVENT_HANDLERS: EventHandler[] = [
+  {
+    event: 'message:send',
     access: 'member',
-    rateLimitName: 'write',
     async handle(context, payload) {
       return { message: await sendMessage(context, parseInput(sendEventSchema, payload)) };
     },
   },
-  'conversation:read': {
+  {
+    event: 'conversation:read',
     access: 'signedIn',
     rateLimitName: 'conversation-read',
     async handle(context, payload) {
@@ -35,15 +35,7 @@ const EVENT_HANDLERS: Record<string, EventHandler> = {
       return {};
     },
   },
-};
-
-/** The body of an HTTP error response, with its status. */
-function toSocketError({ logger }: Context, error: unknown) {
-  const { status, code, message, fieldErrors } = toApiError(error);
-  if (status === 500) logger.error({ err: error }, 'Socket event failed');
-  const retryAfterSeconds = error instanceof RateLimitError ? error.retryAfterSeconds : undefined;
-  return { status, code, message, fieldErrors, retryAfterSeconds };
-}
+];
 
 /** Reads the account on each call, so that a ban or a revoked token applies to an open socket. */
 async function authorizeSocket(context: Context, socket: Socket, access: EventHandler['access']) {
@@ -65,13 +57,12 @@ async function handleEvent(
   const acknowledge = eventArguments.find((argument) => typeof argument === 'function');
   try {
     const viewer = await authorizeSocket(context, socket, handler.access);
-    const max = context.config.WRITES_PER_MINUTE;
-    const limit = { name: handler.rateLimitName, max, windowMs: MINUTE_MS };
+    const limit = getWriteLimit(context.config, handler.rateLimitName);
     await enforceRateLimit(context.database, limit, viewer.id);
     const result = await handler.handle({ ...context, viewer }, eventArguments[0]);
     acknowledge?.(result);
   } catch (cause) {
-    const error = toSocketError(context, cause);
+    const error = reportError(context.logger, cause, { event: handler.event });
     acknowledge?.({ error });
     if (error.status === 401) socket.disconnect();
   }
@@ -85,7 +76,7 @@ export function registerSocketHandlers(context: Context): void {
         next();
       },
       (cause: unknown) => {
-        const error = toSocketError(context, cause);
+        const error = reportError(context.logger, cause, { event: 'connect' });
         next(Object.assign(new Error(error.message), { data: error }));
       },
     );
@@ -95,8 +86,8 @@ export function registerSocketHandlers(context: Context): void {
     void socket.join(getSessionRoom(socket.data.sessionId));
     // One event at a time, so that messages are stored in the order in which they were sent.
     let previousEvent = Promise.resolve();
-    for (const [name, handler] of Object.entries(EVENT_HANDLERS)) {
-      socket.on(name, (...eventArguments: unknown[]) => {
+    for (const handler of EVENT_HANDLERS) {
+      socket.on(handler.event, (...eventArguments: unknown[]) => {
         previousEvent = previousEvent.then(() =>
           handleEvent(context, socket, handler, eventArguments),
         );
