@@ -3,10 +3,9 @@ import type { FieldProps } from '../../hooks/useForm';
 import { getLocalName } from '../../lib/getLocalName';
 import { useLanguage } from '../../store/hooks';
 import { useCityPicker } from '../CityPicker';
-import type { FieldLabelProps } from './FieldFrame';
-import { PickerField } from './PickerField';
+import { PickerField, type PickerLabelProps } from './PickerField';
 
-type CityFieldProps = FieldProps<Schemas['City'] | null> & FieldLabelProps;
+type CityFieldProps = FieldProps<Schemas['City'] | null> & PickerLabelProps;
 
 /** Holds the whole city, so that a draft can show its name offline. */
 export function CityField({ value, onChange, ...frame }: CityFieldProps) {

@@ -9,11 +9,16 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FieldFrame, getInputClasses, type FieldLabelProps } from './FieldFrame';
 
-interface PickerFieldProps extends FieldLabelProps {
+export interface PickerLabelProps extends FieldLabelProps {
+  /** A filter without a value matches everything, and says so. */
+  isFilter?: boolean;
+}
+
+interface PickerFieldProps extends PickerLabelProps {
   /** Undefined while nothing is selected. */
   valueText: string | undefined;
   onPress: () => void;
-  /** An optional field offers this once it has a value. */
+  /** An optional field or a filter offers this once it has a value. */
   onClear?: () => void;
   icon?: IconSource;
   error?: string;
@@ -26,22 +31,25 @@ export function PickerField({
   onPress,
   onClear,
   icon = ChevronDown,
+  isFilter = false,
   children,
   ...frame
 }: PickerFieldProps) {
   const { t } = useTranslation();
-  const canClear = frame.isOptional && onClear !== undefined && valueText !== undefined;
+  const text = valueText ?? (isFilter ? t('common.all') : undefined);
+  const canClear =
+    (isFilter || frame.isOptional) && onClear !== undefined && valueText !== undefined;
   return (
     <FieldFrame {...frame}>
       <View className={getInputClasses(!!frame.error)}>
         <Touchable
           aria-label={frame.label}
-          aria-valuetext={valueText}
+          aria-valuetext={text}
           onPress={() => onPress()}
           className="min-h-11 flex-1 flex-row items-center gap-2"
         >
-          <Text variant="prose" color={valueText ? 'primary' : 'tertiary'} className="flex-1">
-            {valueText ?? t('common.choose')}
+          <Text variant="prose" color={text ? 'primary' : 'tertiary'} className="flex-1">
+            {text ?? t('common.choose')}
           </Text>
           {!canClear && <Icon source={icon} size={20} color="tertiary" />}
         </Touchable>

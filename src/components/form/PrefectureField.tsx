@@ -15,8 +15,7 @@ import { useSheet } from '../sheets/SheetContext';
 import { NoMatchState } from '../states/NoMatchState';
 import { QueryView } from '../states/QueryView';
 import { RowsSkeleton } from '../states/Skeleton';
-import type { FieldLabelProps } from './FieldFrame';
-import { PickerField } from './PickerField';
+import { PickerField, type PickerLabelProps } from './PickerField';
 
 type Prefecture = Schemas['Region'];
 
@@ -70,7 +69,7 @@ function PrefecturePicker({ selectedId, onSelect }: PrefecturePickerProps) {
   );
 }
 
-type PrefectureFieldProps = FieldProps<Prefecture | null> & FieldLabelProps;
+type PrefectureFieldProps = FieldProps<Prefecture | null> & PickerLabelProps;
 
 /** Holds the whole prefecture, so that a draft can show its name offline. */
 export function PrefectureField({ value, onChange, ...frame }: PrefectureFieldProps) {

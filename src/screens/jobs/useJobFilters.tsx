@@ -31,11 +31,7 @@ function JobFilterFields({ getField }: FilterFieldsProps<JobFilters>) {
   const typeOptions = useEmploymentTypeOptions();
   return (
     <>
-      <PrefectureField
-        {...getField('prefecture')}
-        label={t('jobs.vacancy.prefecture')}
-        isOptional
-      />
+      <PrefectureField {...getField('prefecture')} label={t('jobs.vacancy.prefecture')} isFilter />
       <ChoiceField
         {...getField('employmentType')}
         label={t('jobs.fields.employmentType')}

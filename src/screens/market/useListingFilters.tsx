@@ -25,7 +25,7 @@ function ListingFilterFields({ getField }: FilterFieldsProps<ListingFilters>) {
   const currencyField = getField('currency');
   return (
     <>
-      <CityField {...getField('city')} label={t('market.fields.cityId')} isOptional />
+      <CityField {...getField('city')} label={t('market.fields.cityId')} isFilter />
       <ChoiceField
         {...currencyField}
         label={t('market.filters.currency')}

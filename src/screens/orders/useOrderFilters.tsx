@@ -45,11 +45,7 @@ function OrderFilterFields({ getField }: FilterFieldsProps<OrderFilters>) {
         label={t('orders.fields.field')}
         options={fieldOptions}
       />
-      <PrefectureField
-        {...getField('prefecture')}
-        label={t('jobs.vacancy.prefecture')}
-        isOptional
-      />
+      <PrefectureField {...getField('prefecture')} label={t('jobs.vacancy.prefecture')} isFilter />
       <YenField {...getField('minSalaryJpy')} label={t('orders.minSalary')} />
       <StatusFilterField {...getField('status')} />
     </>
