@@ -1,7 +1,7 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { FieldError } from './form/FieldFrame';
+import { SubmitStatus } from './form/SubmitStatus';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 
@@ -13,6 +13,7 @@ interface MessageBarProps {
   canSend: boolean;
   onSend: () => void;
   error?: string;
+  isOffline?: boolean;
   /** Shown before the input, such as a button that attaches an image. */
   accessory?: ReactNode;
 }
@@ -22,7 +23,7 @@ export function MessageBar(props: MessageBarProps) {
   const { value, onChange, placeholder, sendLabel, canSend, onSend, error, accessory } = props;
   return (
     <View className="gap-1 border-t border-border bg-background px-3 py-2">
-      <FieldError message={error} />
+      <SubmitStatus isOffline={props.isOffline ?? false} error={error} />
       <View className="flex-row items-end gap-2">
         {accessory}
         <View className="min-h-11 flex-1 flex-row items-center rounded-control bg-muted px-3.5">

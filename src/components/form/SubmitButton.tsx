@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { FormStatus } from '../../hooks/useForm';
 import { useIsConnected } from '../../store/hooks';
 import { Button } from '../Button';
-import { FieldError } from './FieldFrame';
+import { SubmitStatus } from './SubmitStatus';
 
 interface SubmitButtonProps {
   form: FormStatus;
@@ -20,7 +20,7 @@ export function SubmitButton({ form, label, canHideFields = false }: SubmitButto
   const failure = form.hasFieldErrors ? fieldFailure : form.errorMessage;
   return (
     <View className="gap-2">
-      <FieldError message={isConnected ? failure : t('common.postingDisabled')} />
+      <SubmitStatus isOffline={!isConnected} error={failure} />
       <Button
         label={label}
         onPress={form.submit}

@@ -26,7 +26,8 @@ export function ReplyBar({ threadId, onSent }: { threadId: string; onSent: () =>
       sendLabel={t('forum.sendReply')}
       canSend={isConnected && !form.isSubmitting && value.trim() !== ''}
       onSend={form.submit}
-      error={isConnected ? (error ?? form.errorMessage) : t('common.postingDisabled')}
+      error={error ?? form.errorMessage}
+      isOffline={!isConnected}
     />
   );
 }
