@@ -43,14 +43,23 @@ interface RowsSkeletonProps {
   rowCount?: number;
   /** The side of the square at the start of each row; 0 for none. */
   thumbnailSize?: number;
+  /** Starts each row with a circle of this diameter instead. */
+  avatarSize?: number;
 }
 
-export function RowsSkeleton({ rowCount = 6, thumbnailSize = 0 }: RowsSkeletonProps) {
+export function RowsSkeleton({
+  rowCount = 6,
+  thumbnailSize = 0,
+  avatarSize = 0,
+}: RowsSkeletonProps) {
   return (
     <SkeletonGroup>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} className="mx-4 flex-row gap-3 border-b border-border py-4">
           {thumbnailSize > 0 && <SkeletonBlock width={thumbnailSize} height={thumbnailSize} />}
+          {avatarSize > 0 && (
+            <SkeletonBlock width={avatarSize} height={avatarSize} radius={avatarSize / 2} />
+          )}
           <View className="flex-1 gap-2.5">
             <SkeletonBlock width="55%" height={18} />
             <SkeletonBlock width="90%" />

@@ -71,7 +71,7 @@ export function ConversationsScreen() {
         query={query}
         getKey={(conversation) => conversation.id}
         renderItem={(conversation) => <ConversationRow conversation={conversation} />}
-        skeleton={<RowsSkeleton thumbnailSize={AVATAR_SIZE} />}
+        skeleton={<RowsSkeleton avatarSize={AVATAR_SIZE} />}
         empty={
           <EmptyState
             icon={MessageCircle}

@@ -75,7 +75,7 @@ export function ThreadScreen({ route }: StaticScreenProps<{ id: string }>) {
           header={<ThreadPost thread={thread} />}
           getKey={(reply) => reply.id}
           renderItem={(reply) => <ReplyRow reply={reply} />}
-          skeleton={<RowsSkeleton rowCount={2} thumbnailSize={36} />}
+          skeleton={<RowsSkeleton rowCount={2} avatarSize={36} />}
           empty={
             <Text color="tertiary" className="p-8 text-center">
               {t('forum.noReplies')}

@@ -22,7 +22,7 @@ export function MemberList({ query, actionLabel, onAction, empty }: MemberListPr
     <PagedList
       query={query}
       getKey={(member) => member.id}
-      skeleton={<RowsSkeleton rowCount={3} thumbnailSize={36} />}
+      skeleton={<RowsSkeleton rowCount={3} avatarSize={36} />}
       empty={empty}
       renderItem={(member) => (
         <View className="flex-row items-center justify-between gap-3 px-4 py-2.5">

@@ -75,7 +75,7 @@ export function PeopleNearbyScreen() {
         header={header}
         getKey={(person) => person.id}
         renderItem={(person) => <PersonRow person={person} />}
-        skeleton={<RowsSkeleton thumbnailSize={48} />}
+        skeleton={<RowsSkeleton avatarSize={48} />}
         empty={
           <EmptyState
             icon={UsersRound}

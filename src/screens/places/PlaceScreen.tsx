@@ -69,7 +69,7 @@ export function PlaceScreen({ route }: StaticScreenProps<{ id: string }>) {
         header={<PlaceDetails place={place} />}
         getKey={(review) => review.id}
         renderItem={(review) => <ReviewRow review={review} onEdit={writeReview} />}
-        skeleton={<RowsSkeleton rowCount={2} thumbnailSize={36} />}
+        skeleton={<RowsSkeleton rowCount={2} avatarSize={36} />}
         empty={
           <Text color="tertiary" className="px-4 pb-4">
             {t('places.noReviewsHint')}
