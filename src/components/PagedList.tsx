@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import type { PagedQuery } from '../hooks/usePagedQuery';
@@ -8,6 +8,7 @@ import { GUTTER } from '../theme/tokens';
 import { Button } from './Button';
 import { Divider } from './Divider';
 import { ErrorState, StaleContentNotice } from './states/ErrorState';
+import { ResultsFrame } from './states/ResultsFrame';
 import { RowsSkeleton } from './states/Skeleton';
 import { usePullToRefresh } from './states/usePullToRefresh';
 
@@ -17,7 +18,7 @@ interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
   'numColumns' | 'getItemType' | 'extraData'
 > {
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
   query: PagedQuery<Item>;
   getKey: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactElement;
@@ -53,7 +54,8 @@ export function NextPageStatus({ nextPage }: Pick<PagedQuery<unknown>, 'nextPage
 
 /** A virtualised list with its loading, empty, error, offline and next-page states. */
 export function PagedList<Item>({
-  query: { data: items, error, refetch, nextPage },
+  ref,
+  query: { data: items, error, refetch, nextPage, isPreviousData = false },
   getKey,
   renderItem,
   empty,
@@ -64,40 +66,50 @@ export function PagedList<Item>({
   hasFloatingButton = false,
   ...listProps
 }: PagedListProps<Item>) {
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
   const refreshControl = usePullToRefresh(refetch);
   const pendingView = error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
   const isStale = error !== undefined && items !== undefined && !nextPage?.hasFailed;
 
+  // The results of a new search start at their first row.
+  useEffect(() => {
+    if (isPreviousData) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [isPreviousData, listRef]);
+
   return (
-    <FlashList
-      data={items ?? []}
-      keyExtractor={getKey}
-      renderItem={({ item, index }) => renderItem(item, index)}
-      ItemSeparatorComponent={hasDividers ? Divider : undefined}
-      ListHeaderComponent={
-        <>
-          {isStale && <StaleContentNotice error={error} onRetry={refetch} />}
-          {header}
-        </>
-      }
-      ListEmptyComponent={items ? empty : pendingView}
-      ListFooterComponent={
-        <>
-          <NextPageStatus nextPage={nextPage} />
-          {footer}
-        </>
-      }
-      onEndReached={nextPage?.hasFailed ? undefined : nextPage?.load}
-      onEndReachedThreshold={1}
-      // A new first row must show, not hide above the row that was first.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{
-        paddingBottom: hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : GUTTER,
-      }}
-      {...listProps}
-    />
+    <ResultsFrame isOutdated={isPreviousData}>
+      <FlashList
+        ref={listRef}
+        data={items ?? []}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        ItemSeparatorComponent={hasDividers ? Divider : undefined}
+        ListHeaderComponent={
+          <>
+            {isStale && <StaleContentNotice error={error} onRetry={refetch} />}
+            {header}
+          </>
+        }
+        ListEmptyComponent={items ? empty : pendingView}
+        ListFooterComponent={
+          <>
+            <NextPageStatus nextPage={nextPage} />
+            {footer}
+          </>
+        }
+        onEndReached={nextPage?.hasFailed ? undefined : nextPage?.load}
+        onEndReachedThreshold={1}
+        // A new first row must show, not hide above the row that was first.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{
+          paddingBottom: hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : GUTTER,
+        }}
+        {...listProps}
+      />
+    </ResultsFrame>
   );
 }

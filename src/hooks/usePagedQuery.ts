@@ -14,12 +14,16 @@ interface Pages<Item> {
 }
 
 interface InfiniteQueryResult<Item> extends QueryResult<Pages<Item>> {
+  /** Unlike `currentData`, outlasts a change of the arguments. */
+  data?: Pages<Item>;
   hasNextPage: boolean;
   isFetchNextPageError: boolean;
   fetchNextPage: () => unknown;
 }
 
 export interface PagedQuery<Item> extends CachedQuery<Item[]> {
+  /** True while `data` is the result of the previous search. */
+  isPreviousData?: boolean;
   /** Absent for a list that arrives whole. */
   nextPage?: { hasFailed: boolean; load: () => void };
 }
@@ -28,17 +32,24 @@ function selectFirstPages<Item>({ pages }: Pages<Item>): Pages<Item> {
   return { pages: pages.slice(0, MAX_STORED_PAGES) };
 }
 
-/** `useCachedQuery` for an infinite query: `data` holds the items of all loaded pages. */
+/**
+ * `useCachedQuery` for an infinite query: `data` holds the items of all loaded pages. A search,
+ * whose `cacheKey` is null, keeps the previous items until its own arrive.
+ */
 export function usePagedQuery<Item>(
   cacheKey: CacheKey,
   result: InfiniteQueryResult<Item>,
 ): PagedQuery<Item> {
   const query = useCachedQuery<Pages<Item>>(cacheKey, result, selectFirstPages);
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
+  const isSearchPending = cacheKey === null && !result.currentData && result.isFetching;
+  const previousData = isSearchPending && !query.error ? result.data : undefined;
+  const data = query.data ?? previousData;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
   const hasNextPage = result.hasNextPage && result.currentData !== undefined;
   return {
     ...query,
     data: items,
+    isPreviousData: previousData !== undefined,
     nextPage: hasNextPage
       ? { hasFailed: result.isFetchNextPageError, load: () => void result.fetchNextPage() }
       : undefined,

@@ -56,6 +56,21 @@ async function expectOneThread(app) {
 }
 
 describe('on a slow network', () => {
+  it('keeps the previous threads, marked as busy, until a search has answered', async () => {
+    await createThread(server, await createMember(server), TITLE);
+    const app = await renderApp({ serverUrl: proxy.url });
+    await openTab(app, 'Forum');
+    await screen.findByText(TITLE);
+    const releaseResponses = proxy.holdResponses();
+    await pressButton(app, app.t('common.search'));
+    await fillField(app, app.t('forum.search'), 'xyzxyz');
+
+    await waitFor(() => screen.UNSAFE_getByProps({ 'aria-busy': true }));
+    expect(screen.getByText(TITLE)).toBeVisible();
+    releaseResponses();
+    expect(await screen.findByText(app.t('common.noMatch'))).toBeVisible();
+  });
+
   it('stores one thread for two presses', async () => {
     const { app, publishThread } = await renderFilledForm();
     const releaseResponses = await submitWithoutResponse(publishThread, listTitles);

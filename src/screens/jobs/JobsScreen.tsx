@@ -39,7 +39,7 @@ export function JobsScreen() {
       <FilterBar {...barProps} />
       <PagedList
         // Another result starts at its first row.
-        key={JSON.stringify([kind, params, q])}
+        key={JSON.stringify([kind, params])}
         query={query}
         getKey={(job) => job.id}
         renderItem={(job) => <JobRow job={job} />}

@@ -51,7 +51,7 @@ export function MarketScreen() {
       </View>
       <ListingGrid
         // Another result starts at its first row.
-        key={JSON.stringify(queryParams)}
+        key={JSON.stringify([kind, params])}
         query={query}
         header={kind === 'item' && <ShopStrip cityId={params.cityId} q={q} />}
         empty={isFiltered ? <NoMatchState onClear={clearAll} /> : emptyState}

@@ -32,7 +32,7 @@ export function OrdersScreen() {
       <FilterBar {...barProps} />
       <PagedList
         // Another result starts at its first row.
-        key={JSON.stringify([params, q])}
+        key={JSON.stringify(params)}
         query={query}
         getKey={(order) => order.id}
         renderItem={(order) => <OrderRow order={order} />}

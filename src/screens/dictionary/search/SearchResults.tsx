@@ -1,11 +1,10 @@
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { EntrySummary, SearchRequest } from '../../../api/dictionary';
 import { isConnectionError } from '../../../api/requestError';
 import { ErrorState, StaleContentNotice } from '../../../components/states/ErrorState';
+import { ResultsFrame } from '../../../components/states/ResultsFrame';
 import { RowsSkeleton } from '../../../components/states/Skeleton';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useOpenWord } from '../useOpenWord';
 import { NoMatch } from './NoMatch';
 import { RecentLookupList } from './RecentLookupList';
@@ -13,8 +12,6 @@ import { ResultList } from './ResultList';
 import type { RecentLookups } from './useRecentLookups';
 import { useSearch } from './useSearch';
 
-/** After this wait for a response, the previous query's rows fade. */
-const SLOW_RESPONSE_MS = 700;
 /** One element, so that the list does not render again while a request is pending. */
 const NO_MATCH = <NoMatch />;
 
@@ -30,7 +27,6 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
   const openWord = useOpenWord();
   const { lookup, results, error, refetch } = useSearch({ query, direction }, recent, isSubmitted);
   const isOutdated = lookup !== undefined && lookup.query !== query;
-  const isFaded = useDebouncedValue(isOutdated, SLOW_RESPONSE_MS) && isOutdated;
 
   const { recordLookup } = recent;
   const recordSelection = useCallback(
@@ -51,7 +47,7 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
     return <ErrorState error={error} onRetry={refetch} />;
   }
   return (
-    <View collapsable={false} className="flex-1" style={{ opacity: isFaded ? 0.5 : 1 }}>
+    <ResultsFrame isOutdated={isOutdated}>
       {error && (
         <StaleContentNotice
           error={error}
@@ -70,6 +66,6 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
           onSave={recordSelection}
         />
       )}
-    </View>
+    </ResultsFrame>
   );
 });

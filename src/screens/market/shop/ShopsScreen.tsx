@@ -33,7 +33,6 @@ export function ShopsScreen() {
         />
       </View>
       <PagedList
-        key={q}
         query={query}
         getKey={(shop) => shop.id}
         renderItem={(shop) => <ShopRow shop={shop} />}
