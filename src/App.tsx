@@ -39,7 +39,7 @@ export function App({ services }: { services: DeviceServices }) {
     return subscribeToDevice(store, services.connectivity);
   }, [store, services]);
 
-  // A corrupt cached response would crash the same screen again.
+  // A corrupt copy of server data would crash the same screen again.
   function clearServerData() {
     removeKeysWithPrefix(services.storage, CACHE_PREFIX);
     store.dispatch(baseApi.util.resetApiState());

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { createContext, useContext, useEffect, useMemo } from 'react';
 import {
   isConnectionError,
   isRefusal,
@@ -34,6 +34,9 @@ export interface CachedQuery<Data> {
 /** The endpoint and its arguments. Null keeps a result, such as a search, off the phone. */
 export type CacheKey = readonly unknown[] | null;
 
+/** Tells the nearest `CacheRecoveryBoundary` the key of each stored response that is rendered. */
+export const CacheReadContext = createContext<(key: string) => void>(() => undefined);
+
 const keepData = <Data>(data: Data) => data;
 
 /**
@@ -46,16 +49,19 @@ export function useCachedQuery<Data>(
   selectStoredData: (data: Data) => Data = keepData,
 ): CachedQuery<Data> {
   const { storage } = useDeviceServices();
+  const recordRead = useContext(CacheReadContext);
   const userId = useAppSelector((state) => state.session?.user.id);
   const key = cacheKey && JSON.stringify([userId, ...cacheKey]);
   const error = useMemo(() => (cause ? toRequestError(cause) : undefined), [cause]);
   const isRefused = isRefusal(error);
   const needsStoredData = currentData === undefined && !isRefused;
 
-  const storedData = useMemo(
-    () => (key && needsStoredData ? (readCachedResponse(storage, key) as Data) : undefined),
-    [storage, key, needsStoredData],
-  );
+  const storedData = useMemo(() => {
+    if (!key || !needsStoredData) return undefined;
+    const response = readCachedResponse(storage, key);
+    if (response !== undefined) recordRead(key);
+    return response as Data | undefined;
+  }, [storage, key, needsStoredData, recordRead]);
 
   useEffect(() => {
     if (!key) return;

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { CacheRecoveryBoundary } from '../components/CacheRecoveryBoundary';
 import { accountScreens } from '../screens/account';
 import { chatScreens } from '../screens/chat';
 import { dictionaryScreens } from '../screens/dictionary';
@@ -32,6 +33,7 @@ import { Tabs } from './Tabs';
 
 const RootStack = createNativeStackNavigator({
   layout: ({ children }) => <Overlays>{children}</Overlays>,
+  screenLayout: ({ children }) => <CacheRecoveryBoundary>{children}</CacheRecoveryBoundary>,
   screenOptions: { headerShown: false },
   screens: {
     Tabs,

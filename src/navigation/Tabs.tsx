@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { CacheRecoveryBoundary } from '../components/CacheRecoveryBoundary';
 import { ForumScreen } from '../screens/forum/ForumScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LearnScreen } from '../screens/learn/LearnScreen';
@@ -8,6 +9,7 @@ import { TabBar } from './TabBar';
 
 export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
+  screenLayout: ({ children }) => <CacheRecoveryBoundary>{children}</CacheRecoveryBoundary>,
   screenOptions: { headerShown: false },
   screens: {
     Home: HomeScreen,

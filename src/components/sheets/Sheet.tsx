@@ -10,6 +10,7 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../theme/ThemeProvider';
 import { GUTTER, radii } from '../../theme/tokens';
+import { CacheRecoveryBoundary } from '../CacheRecoveryBoundary';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { InsideSheetContext } from './SheetContext';
@@ -95,7 +96,9 @@ export function Sheet({ title, isTall = false, isClosing, onDismiss, children }:
               <IconButton icon={X} color="tertiary" label={t('common.close')} onPress={onDismiss} />
             </View>
           )}
-          <InsideSheetContext value>{children}</InsideSheetContext>
+          <InsideSheetContext value>
+            <CacheRecoveryBoundary>{children}</CacheRecoveryBoundary>
+          </InsideSheetContext>
         </BottomSheetScrollView>
       </BottomSheet>
     </View>
