@@ -1,13 +1,17 @@
 import { useRef, useState } from 'react';
 import { useDeviceServices } from '../device/DeviceServicesContext';
-import { readDraft, removeDraft, writeDraft, type Draft } from '../lib/drafts';
+import { readDraft, removeDraft, writeDraft, type Draft, type FieldSchemas } from '../lib/drafts';
 
 /** Form values that are stored on each change. Without `key` they live only in memory. */
-export function useDraft<Values extends object>(key: string | undefined, initialValues: Values) {
+export function useDraft<Values extends object>(
+  key: string | undefined,
+  initialValues: Values,
+  nullableFields?: FieldSchemas,
+) {
   const { storage } = useDeviceServices();
   const emptyDraft: Draft<Values> = { values: initialValues, idempotencyKey: null };
   const [restoredDraft, setRestoredDraft] = useState(() =>
-    key ? readDraft(storage, key, initialValues) : undefined,
+    key ? readDraft(storage, key, initialValues, nullableFields) : undefined,
   );
   const [draft, setDraft] = useState(restoredDraft ?? emptyDraft);
   // Uploads and submits finish after later renders, and must build on the latest draft.

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { toRequestError, type RequestError } from '../api/requestError';
+import type { FieldSchemas } from '../lib/drafts';
 import { findFieldError, type FieldRule } from '../lib/fieldValidation';
 import { hasPendingImage } from '../lib/formImages';
 import { useDraft } from './useDraft';
@@ -12,9 +13,22 @@ import { useRequireSession } from './useMemberAction';
 /** Field name to error code. `errorCodes` in the translations holds the messages. */
 export type FieldErrors<Values> = Partial<Record<keyof Values, string>>;
 
+type NullableName<Values> = {
+  [Name in keyof Values]: null extends Values[Name] ? Name : never;
+}[keyof Values];
+
+/** A form with a draft must list its nullable fields, whose initial values do not show their type. */
+type DraftRequirement<Values> =
+  | { draftKey?: never }
+  | ([NullableName<Values>] extends [never]
+      ? object
+      : { nullableFields: Record<NullableName<Values>, object> });
+
 interface FormOptions<Values> {
   /** Keeps the values across failures and restarts: `thread:new`, `reply:<threadId>`. */
   draftKey?: string;
+  /** Checks the stored draft's value of each field that can be null. */
+  nullableFields?: FieldSchemas;
   /** JSON values, named as in the request body. Amounts are the text that the user typed. */
   initialValues: Values;
   /** The operation's entry in `fieldRules`. */
@@ -44,13 +58,15 @@ export interface FormStatus {
   discardDraft: () => void;
 }
 
-export function useForm<Values extends object>(options: FormOptions<Values>) {
+export function useForm<Values extends object>(
+  options: FormOptions<Values> & NoInfer<DraftRequirement<Values>>,
+) {
   const { draftKey, initialValues, rules = {}, validate, isOpenToGuests, onSubmit } = options;
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const requireSession = useRequireSession();
-  const draft = useDraft(draftKey, initialValues);
+  const draft = useDraft(draftKey, initialValues, options.nullableFields);
   const [fieldErrors, setFieldErrors] = useState<FieldErrors<Values>>({});
   const [requestError, setRequestError] = useState<RequestError>();
   const [isSubmitting, setIsSubmitting] = useState(false);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '../device/DeviceServices';
+import { formImageSchema } from './formImages';
 import { readJson, removeKeysWithPrefix, writeJson } from './storedJson';
 
 const DRAFT_PREFIX = 'draft:';
@@ -11,17 +12,27 @@ export interface Draft<Values> {
   idempotencyKey: string | null;
 }
 
+/** Field name to the schema of its value when that is not null. */
+export type FieldSchemas = Partial<Record<string, z.ZodType>>;
+
+/** What a form needs of a city, province or prefecture. */
+export const areaSchema = z.object({ id: z.string(), nameVi: z.string(), nameJa: z.string() });
+
 const draftSchema = z.object({
   values: z.record(z.string(), z.unknown()),
-  idempotencyKey: z.string().nullable(),
+  idempotencyKey: z.string().nullable().catch(null),
 });
-const listSchema = z.array(z.union([z.string(), z.object({})]));
+const imageListSchema = z.array(formImageSchema);
 
-/** A choice is null while nothing is selected, so null on either side says nothing about the type. */
-function hasSameType(value: unknown, initialValue: unknown): boolean {
-  if (Array.isArray(initialValue)) return listSchema.safeParse(value).success;
-  if (initialValue === '') return typeof value === 'string';
-  return value === null || initialValue === null || typeof value === typeof initialValue;
+function isValidValue(value: unknown, initialValue: unknown, nullableSchema?: z.ZodType): boolean {
+  if (nullableSchema) return value === null || nullableSchema.safeParse(value).success;
+  if (Array.isArray(initialValue)) return imageListSchema.safeParse(value).success;
+  return typeof value === typeof initialValue;
+}
+
+/** The draft as it is stored, with values of any type. */
+export function readStoredDraft(storage: KeyValueStorage, key: string) {
+  return draftSchema.safeParse(readJson(storage, DRAFT_PREFIX + key)).data;
 }
 
 /** A field that the stored draft lacks, or holds with another type, takes its initial value. */
@@ -29,11 +40,12 @@ export function readDraft<Values extends object>(
   storage: KeyValueStorage,
   key: string,
   initialValues: Values,
+  nullableFields: FieldSchemas = {},
 ): Draft<Values> | undefined {
-  const { data: draft } = draftSchema.safeParse(readJson(storage, DRAFT_PREFIX + key));
+  const draft = readStoredDraft(storage, key);
   if (!draft) return undefined;
   const intactFields = Object.entries(draft.values).filter(([name, value]) =>
-    hasSameType(value, initialValues[name as keyof Values] ?? null),
+    isValidValue(value, initialValues[name as keyof Values], nullableFields[name]),
   );
   return { ...draft, values: { ...initialValues, ...Object.fromEntries(intactFields) } };
 }

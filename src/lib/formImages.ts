@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { PickedImage } from '../device/DeviceServices';
 
 /** An image in a form. It is JSON, so a draft holds it. */
@@ -9,6 +10,12 @@ export interface FormImage {
   /** Null until the upload succeeds. */
   url: string | null;
 }
+
+export const formImageSchema = z.object({
+  key: z.string(),
+  file: z.object({ uri: z.string() }).nullable(),
+  url: z.string().nullable(),
+});
 
 export function toFormImages(urls: readonly string[]): FormImage[] {
   return urls.map((url) => ({ key: url, file: null, url }));

@@ -1,4 +1,5 @@
-import { assignDraftOwner, readDraft, writeDraft } from '../../src/lib/drafts';
+import { z } from 'zod';
+import { areaSchema, assignDraftOwner, readDraft, writeDraft } from '../../src/lib/drafts';
 import { createMemoryStorage } from '../support/createTestServices';
 
 function createStorageWithDraft() {
@@ -25,10 +26,10 @@ it('gives a field that the draft lacks its initial value', () => {
   expect(draft?.values).toEqual({ title: 'Xin chào', topic: 'life' });
 });
 
-function readStoredValues(values, initialValues) {
+function readStoredValues(values, initialValues, nullableFields) {
   const storage = createMemoryStorage();
   writeDraft(storage, 'job:new', { values, idempotencyKey: null });
-  return readDraft(storage, 'job:new', initialValues)?.values;
+  return readDraft(storage, 'job:new', initialValues, nullableFields)?.values;
 }
 
 it('keeps the intact fields of a draft whose other fields have the wrong type', () => {
@@ -41,6 +42,43 @@ it('keeps the intact fields of a draft whose other fields have the wrong type', 
 });
 
 it('keeps a choice that was cleared, and one that was made', () => {
-  const values = { level: null, city: { id: 'jp-tokyo' } };
-  expect(readStoredValues(values, { level: 'N3', city: null })).toEqual(values);
+  const values = {
+    level: null,
+    city: { id: 'jp-tokyo', nameVi: 'Tokyo', nameJa: '東京', lat: 35.7 },
+  };
+  const nullableFields = { level: z.string(), city: areaSchema };
+  expect(readStoredValues(values, { level: 'N3', city: null }, nullableFields)).toEqual(values);
+});
+
+it('replaces null in a text field of an edit form', () => {
+  expect(readStoredValues({ title: null }, { title: 'Phụ bếp' })).toEqual({ title: 'Phụ bếp' });
+});
+
+it('replaces a nullable value that fails its schema', () => {
+  const values = readStoredValues(
+    { deadline: 'soon' },
+    { deadline: null },
+    { deadline: z.iso.date() },
+  );
+  expect(values).toEqual({ deadline: null });
+});
+
+it('keeps posted, uploaded and pending images', () => {
+  const file = { uri: 'file:///photo.jpg', fileName: 'photo.jpg', type: 'image/jpeg' };
+  const images = [
+    { key: 'posted', file: null, url: 'https://example.com/1.jpg' },
+    { key: 'uploaded', file, url: 'https://example.com/2.jpg' },
+    { key: 'pending', file, url: null },
+  ];
+  expect(readStoredValues({ images }, { images: [] })).toEqual({ images });
+});
+
+it('keeps the values of a draft whose idempotency key is corrupt', () => {
+  const storage = createMemoryStorage({
+    'draft:reply': '{"values":{"body":"Chào"},"idempotencyKey":7}',
+  });
+  expect(readDraft(storage, 'reply', { body: '' })).toEqual({
+    values: { body: 'Chào' },
+    idempotencyKey: null,
+  });
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { z } from 'zod';
 import { useCreateReportMutation } from '../../api/content';
 import { fieldRules } from '../../api/fieldRules';
 import type { Schemas } from '../../api/types';
@@ -23,6 +24,7 @@ function ReportForm({ target, onSent }: { target: ReportTarget; onSent: () => vo
   const [createReport] = useCreateReportMutation();
   const form = useForm({
     draftKey: `report:${target.targetId}`,
+    nullableFields: { reason: z.enum(REASONS) },
     initialValues: { reason: null as Schemas['ReportReason'] | null, note: '' },
     rules: fieldRules.createReport,
     async onSubmit({ reason, note }) {

@@ -1,5 +1,6 @@
 import { skipToken, type SkipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import type { RequestBody, Schemas } from '../../api/types';
 import type { QueryResult } from '../../hooks/useCachedQuery';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -55,6 +56,7 @@ export function CsvImportForm<Row extends PreviewRow>(props: CsvImportFormProps<
   const getErrorMessage = useErrorMessage();
   const form = useForm({
     draftKey,
+    nullableFields: { decimalSeparator: z.string(), dateOrder: z.string() },
     initialValues: INITIAL_VALUES,
     rules: { csv: { isRequired: true } },
     async onSubmit(values) {

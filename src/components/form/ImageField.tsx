@@ -1,13 +1,12 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import uuid from 'react-native-uuid';
 import type { Schemas } from '../../api/types';
 import type { FieldProps } from '../../hooks/useForm';
 import type { FormImage } from '../../lib/formImages';
 import { Icon } from '../Icon';
 import { UploadTile } from '../images/UploadTile';
-import { usePickImages } from '../images/usePickImages';
+import { useImageUploads } from '../images/useImageUploads';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FieldFrame, type FieldLabelProps } from './FieldFrame';
@@ -17,32 +16,22 @@ interface ImageFieldProps extends FieldProps<FormImage[]>, FieldLabelProps {
 }
 
 /** Takes as many images as its rule allows, or one without a rule. */
-export function ImageField({ value, onUpdate, rule, purpose = 'post', ...frame }: ImageFieldProps) {
+export function ImageField({ purpose = 'post', ...field }: ImageFieldProps) {
+  const { value, onUpdate, rule, error } = field;
   const { t } = useTranslation();
-  const pickImages = usePickImages();
+  const { pickFormImages, getTileProps, uploadError } = useImageUploads(field);
   const maxCount = rule?.maxItems ?? 1;
 
   async function addImages() {
-    const files = await pickImages(maxCount - value.length);
-    const addedImages = files.map((file) => ({ key: uuid.v4(), file, url: null }));
+    const addedImages = await pickFormImages(maxCount - value.length);
     if (addedImages.length > 0) onUpdate((images) => [...images, ...addedImages]);
   }
 
-  function setUrl(key: string, url: string) {
-    onUpdate((images) => images.map((image) => (image.key === key ? { ...image, url } : image)));
-  }
-
   return (
-    <FieldFrame {...frame}>
+    <FieldFrame {...field} error={error ?? uploadError}>
       <View className="flex-row flex-wrap gap-2">
         {value.map((image) => (
-          <UploadTile
-            key={image.key}
-            image={image}
-            purpose={purpose}
-            onUploaded={(url) => setUrl(image.key, url)}
-            onRemove={() => onUpdate((images) => images.filter(({ key }) => key !== image.key))}
-          />
+          <UploadTile key={image.key} purpose={purpose} {...getTileProps(image)} />
         ))}
         {value.length < maxCount && (
           <Touchable

@@ -11,38 +11,38 @@ import type { FormImage } from '../../lib/formImages';
 import { Icon } from '../Icon';
 import { RemoteImage } from '../RemoteImage';
 import { Text } from '../Text';
-import { useToast } from '../Toast';
 import { Touchable } from '../Touchable';
 
 interface UploadTileProps {
   image: FormImage;
   purpose: Schemas['MediaPurpose'];
+  hasFailed: boolean;
+  /** Receives the message of a failure, and nothing when an attempt starts. */
+  onErrorChange: (message?: string) => void;
   onUploaded: (url: string) => void;
   onRemove: () => void;
 }
 
 /** Uploads its image when it appears, also from a restored draft. */
-export function UploadTile({ image, purpose, onUploaded, onRemove }: UploadTileProps) {
+export function UploadTile(props: UploadTileProps) {
+  const { image, purpose, hasFailed, onErrorChange, onUploaded, onRemove } = props;
   const { t } = useTranslation();
-  const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const requireSession = useRequireSession();
   const [uploadMedia] = useUploadMediaMutation();
   const [progress, setProgress] = useState(0);
-  const [hasFailed, setHasFailed] = useState(false);
 
   async function uploadImage() {
     if (image.url !== null || image.file === null) return;
-    setHasFailed(false);
+    onErrorChange();
     setProgress(0);
     const { data, error } = await uploadMedia({
       file: image.file,
       purpose,
       onProgress: setProgress,
     });
-    if (data) return onUploaded(data.url);
-    setHasFailed(true);
-    showToast({ message: getErrorMessage(error) });
+    if (data) onUploaded(data.url);
+    else onErrorChange(getErrorMessage(error));
   }
 
   async function retryUpload() {

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useUpdateMeMutation } from '../../api/account';
 import { fieldRules } from '../../api/fieldRules';
 import type { Schemas } from '../../api/types';
@@ -13,6 +14,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useToast } from '../../components/Toast';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveForm } from '../../hooks/useLeaveForm';
+import { areaSchema } from '../../lib/drafts';
 import { toFormImage, toImageUrl } from '../../lib/formImages';
 
 const COUNTRIES = ['VN', 'JP'] as const;
@@ -25,6 +27,7 @@ export function EditProfileScreen({ route }: StaticScreenProps<{ user: Schemas['
   const [updateMe] = useUpdateMeMutation();
   const form = useForm({
     draftKey: 'profile',
+    nullableFields: { cityId: areaSchema, country: z.string() },
     initialValues: {
       avatarUrl: toFormImage(user.avatarUrl),
       displayName: user.displayName,

@@ -3,15 +3,14 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import uuid from 'react-native-uuid';
 import { fieldRules } from '../../api/fieldRules';
 import { IconButton } from '../../components/IconButton';
 import { UploadTile } from '../../components/images/UploadTile';
-import { usePickImages } from '../../components/images/usePickImages';
+import { useImageUploads } from '../../components/images/useImageUploads';
 import { MessageBar } from '../../components/MessageBar';
 import { useForm } from '../../hooks/useForm';
 import { toImageUrls, type FormImage } from '../../lib/formImages';
-import { ListingCard, type ListingQuote } from './ListingCard';
+import { ListingCard, listingQuoteSchema, type ListingQuote } from './ListingCard';
 import type { OutgoingMessage } from './useOutbox';
 
 interface ComposerProps {
@@ -25,9 +24,9 @@ interface ComposerProps {
 
 export function Composer({ conversationId, listingToQuote, isReady, onSend }: ComposerProps) {
   const { t } = useTranslation();
-  const pickImages = usePickImages();
   const form = useForm({
     draftKey: `chat:${conversationId}`,
+    nullableFields: { listing: listingQuoteSchema },
     initialValues: { text: '', images: [] as FormImage[], listing: null as ListingQuote | null },
     rules: fieldRules.sendMessage,
     async onSubmit({ text, images, listing }, clientId) {
@@ -38,6 +37,7 @@ export function Composer({ conversationId, listingToQuote, isReady, onSend }: Co
   });
   const textField = form.getField('text');
   const imageField = form.getField('images');
+  const { pickFormImages, getTileProps, uploadError } = useImageUploads(imageField);
   const { text, images, listing } = form.values;
   const [image] = images;
 
@@ -47,15 +47,8 @@ export function Composer({ conversationId, listingToQuote, isReady, onSend }: Co
   }, [listingToQuote]);
 
   async function attachImage() {
-    const [file] = await pickImages(1);
-    if (file) imageField.onChange([{ key: uuid.v4(), file, url: null }]);
-  }
-
-  function setImageUrl(key: string, url: string) {
-    imageField.onUpdate(([current]) => {
-      if (!current) return [];
-      return [current.key === key ? { ...current, url } : current];
-    });
+    const pickedImages = await pickFormImages(1);
+    if (pickedImages.length > 0) imageField.onChange(pickedImages);
   }
 
   return (
@@ -79,13 +72,7 @@ export function Composer({ conversationId, listingToQuote, isReady, onSend }: Co
       )}
       {image && (
         <View className="flex-row px-3 py-2">
-          <UploadTile
-            key={image.key}
-            image={image}
-            purpose="chat"
-            onUploaded={(url) => setImageUrl(image.key, url)}
-            onRemove={() => imageField.onChange([])}
-          />
+          <UploadTile key={image.key} purpose="chat" {...getTileProps(image)} />
         </View>
       )}
       <MessageBar
@@ -95,7 +82,7 @@ export function Composer({ conversationId, listingToQuote, isReady, onSend }: Co
         sendLabel={t('chat.send')}
         canSend={isReady && (text.trim() !== '' || image !== undefined)}
         onSend={form.submit}
-        error={textField.error ?? imageField.error}
+        error={textField.error ?? imageField.error ?? uploadError}
         accessory={
           <IconButton
             icon={ImagePlus}

@@ -3,17 +3,20 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { z } from 'zod';
 import type { Message } from '../../api/chat';
 import { RemoteImage } from '../../components/RemoteImage';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 
-export interface ListingQuote {
-  id: string;
-  title: string;
-  priceText: string;
-  imageUrl: string | null;
-}
+export const listingQuoteSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  priceText: z.string(),
+  imageUrl: z.string().nullable(),
+});
+
+export type ListingQuote = z.infer<typeof listingQuoteSchema>;
 
 interface ListingCardProps {
   title: string;

@@ -3,16 +3,16 @@ import { z } from 'zod';
 import { invalidateConversation, type Message } from '../../api/chat';
 import { NO_CONNECTION_ERROR, type RequestError } from '../../api/requestError';
 import { useDeviceServices } from '../../device/DeviceServicesContext';
-import { readDraft, removeDraft, writeDraft } from '../../lib/drafts';
+import { readStoredDraft, removeDraft, writeDraft } from '../../lib/drafts';
 import { useAppDispatch } from '../../store/hooks';
 import { useConnectedSocket } from './ChatProvider';
-import type { ListingQuote } from './ListingCard';
+import { listingQuoteSchema } from './ListingCard';
 
 const outgoingMessageSchema = z.object({
   clientId: z.string(),
   text: z.string(),
   imageUrl: z.string().nullable(),
-  listing: z.custom<ListingQuote>((listing) => typeof listing === 'object').nullable(),
+  listing: listingQuoteSchema.nullable(),
   createdAt: z.iso.datetime(),
 });
 
@@ -36,8 +36,8 @@ export function useOutbox(conversationId: string, history: Message[] | undefined
   const socket = useConnectedSocket();
   const draftKey = `chat-outbox:${conversationId}`;
   function readMessages(): OutgoingMessage[] {
-    const draft = readDraft(storage, draftKey, { messages: [] as unknown[] });
-    return (draft?.values.messages ?? []).flatMap(
+    const messages = readStoredDraft(storage, draftKey)?.values.messages;
+    return (Array.isArray(messages) ? messages : []).flatMap(
       (message) => outgoingMessageSchema.safeParse(message).data ?? [],
     );
   }

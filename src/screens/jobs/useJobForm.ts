@@ -1,8 +1,10 @@
+import { z } from 'zod';
 import { fieldRules } from '../../api/fieldRules';
 import { useSaveJobMutation } from '../../api/jobs';
 import type { Schemas } from '../../api/types';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveForm } from '../../hooks/useLeaveForm';
+import { areaSchema } from '../../lib/drafts';
 import { parseAmount } from '../../lib/fieldValidation';
 import { findLastDayError } from '../../lib/vacancy';
 
@@ -38,6 +40,7 @@ export function useJobForm(params: JobFormParams) {
   const [saveJob] = useSaveJobMutation();
   const form = useForm({
     draftKey: `job:${job?.id ?? 'new'}`,
+    nullableFields: { prefecture: areaSchema, japaneseLevel: z.string(), expiresAt: z.iso.date() },
     initialValues: createInitialValues(params),
     rules: fieldRules.createJob,
     validate: ({ hourlyWageJpy, monthlySalaryJpy, expiresAt }) => ({

@@ -1,8 +1,10 @@
+import { z } from 'zod';
 import { fieldRules } from '../../api/fieldRules';
 import { useSaveOrderMutation } from '../../api/orders';
 import type { Schemas } from '../../api/types';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveForm } from '../../hooks/useLeaveForm';
+import { areaSchema } from '../../lib/drafts';
 import { parseAmount } from '../../lib/fieldValidation';
 import { findLastDayError } from '../../lib/vacancy';
 
@@ -29,6 +31,11 @@ export function useOrderForm(order: Order | undefined) {
   const [saveOrder] = useSaveOrderMutation();
   return useForm({
     draftKey: `order:${order?.id ?? 'new'}`,
+    nullableFields: {
+      prefecture: areaSchema,
+      deadline: z.iso.date(),
+      placeId: z.object({ id: z.string(), name: z.string() }),
+    },
     initialValues: createInitialValues(order),
     rules: fieldRules.createOrder,
     validate: ({ deadline }) => ({

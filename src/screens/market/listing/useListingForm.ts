@@ -3,6 +3,7 @@ import { useSaveListingMutation } from '../../../api/market';
 import type { Schemas } from '../../../api/types';
 import { useForm } from '../../../hooks/useForm';
 import { useLeaveForm } from '../../../hooks/useLeaveForm';
+import { areaSchema } from '../../../lib/drafts';
 import { parseAmount } from '../../../lib/fieldValidation';
 import { toFormImages, toImageUrls } from '../../../lib/formImages';
 import { useCurrentUser } from '../../../store/hooks';
@@ -20,6 +21,7 @@ export function useListingForm({ listing, shop }: ListingFormParams) {
   const [saveListing] = useSaveListingMutation();
   return useForm({
     draftKey: `listing:${listing?.id ?? shop?.id ?? 'new'}`,
+    nullableFields: { cityId: areaSchema },
     initialValues: {
       photoUrls: toFormImages(listing?.photoUrls ?? []),
       title: listing?.title ?? '',

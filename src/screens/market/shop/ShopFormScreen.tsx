@@ -10,6 +10,7 @@ import { TextField } from '../../../components/form/TextField';
 import { Screen } from '../../../components/Screen';
 import { useForm } from '../../../hooks/useForm';
 import { useLeaveForm } from '../../../hooks/useLeaveForm';
+import { areaSchema } from '../../../lib/drafts';
 import { toFormImage, toImageUrl } from '../../../lib/formImages';
 import { useCurrentUser } from '../../../store/hooks';
 
@@ -21,6 +22,7 @@ export function ShopFormScreen({ route }: StaticScreenProps<{ shop?: Schemas['Sh
   const [saveShop] = useSaveShopMutation();
   const form = useForm({
     draftKey: `shop:${shop?.id ?? 'new'}`,
+    nullableFields: { cityId: areaSchema },
     initialValues: {
       coverUrl: toFormImage(shop?.coverUrl),
       name: shop?.name ?? '',

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useCreateQuoteMutation } from '../../../api/rates';
 import type { Schemas } from '../../../api/types';
 import { FormBody } from '../../../components/form/FormBody';
@@ -38,6 +39,7 @@ export function QuoteForm({ initialCode }: { initialCode: RateCode }) {
   const [createQuote] = useCreateQuoteMutation();
   const form = useForm<{ code: RateCode | null; buyVnd: string; sellVnd: string }>({
     draftKey: `quote:${initialCode}`,
+    nullableFields: { code: z.string() },
     initialValues: { code: initialCode, buyVnd: '', sellVnd: '' },
     validate: ({ buyVnd, sellVnd }) => ({
       buyVnd: findPriceError(buyVnd),
