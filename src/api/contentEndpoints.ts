@@ -36,6 +36,18 @@ export function defineContentSave(url: string) {
   };
 }
 
+/** Closes or reopens a job, an order or a listing. */
+export function defineStatusUpdate(url: string) {
+  return {
+    query: ({ id, ...data }: { id: string; status: string }) => ({
+      method: 'PUT',
+      url: `${url}/${id}/status`,
+      data,
+    }),
+    invalidatesTags: CONTENT_TAGS,
+  };
+}
+
 export function defineContentDeletion(url: string) {
   return {
     query: (id: string) => ({ method: 'DELETE', url: `${url}/${id}` }),

@@ -4,6 +4,7 @@ import {
   defineContentItem,
   defineContentList,
   defineContentSave,
+  defineStatusUpdate,
   type SaveRequest,
 } from './contentEndpoints';
 import type { Cursor } from './pagination';
@@ -12,18 +13,6 @@ import type { QueryParams, Schemas } from './types';
 export interface StatusRequest {
   id: string;
   status: Schemas['VacancyStatus'];
-}
-
-/** The endpoint that closes or reopens a job or an order of the collection at `url`. */
-export function defineStatusUpdate(url: string) {
-  return {
-    query: ({ id, ...data }: StatusRequest) => ({
-      method: 'PUT',
-      url: `${url}/${id}/status`,
-      data,
-    }),
-    invalidatesTags: ['Content'] as const,
-  };
 }
 
 const jobsApi = baseApi.injectEndpoints({

@@ -4,6 +4,7 @@ import {
   defineContentItem,
   defineContentList,
   defineContentSave,
+  defineStatusUpdate,
   type SaveRequest,
 } from './contentEndpoints';
 import type { Cursor } from './pagination';
@@ -31,14 +32,9 @@ const marketApi = baseApi.injectEndpoints({
     saveListing: build.mutation<Schemas['Listing'], SaveRequest<'createListing'>>(
       defineContentSave('/listings'),
     ),
-    setListingStatus: build.mutation<unknown, { id: string; status: Schemas['SaleStatus'] }>({
-      query: ({ id, status }) => ({
-        method: 'PUT',
-        url: `/listings/${id}/status`,
-        data: { status },
-      }),
-      invalidatesTags: ['Content'],
-    }),
+    setListingStatus: build.mutation<unknown, { id: string; status: Schemas['SaleStatus'] }>(
+      defineStatusUpdate('/listings'),
+    ),
     deleteListing: build.mutation<void, string>(defineContentDeletion('/listings')),
   }),
 });

@@ -4,9 +4,10 @@ import {
   defineContentItem,
   defineContentList,
   defineContentSave,
+  defineStatusUpdate,
   type SaveRequest,
 } from './contentEndpoints';
-import { defineStatusUpdate, type StatusRequest } from './jobs';
+import { type StatusRequest } from './jobs';
 import type { Cursor } from './pagination';
 import type { QueryParams, Schemas } from './types';
 

@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 import { Touchable } from './Touchable';
 
-const FRAME_CLASSES = 'min-h-12 flex-row items-center gap-2.5 rounded-control bg-muted pl-3.5';
+const FRAME_CLASSES = 'min-h-12 flex-row items-center gap-2.5 rounded-control bg-muted px-3.5';
 
 interface SearchFieldProps extends TextInputProps {
   value: string;
@@ -36,6 +36,7 @@ export function SearchField(props: SearchFieldProps) {
           color="tertiary"
           label={t('common.clearText')}
           onPress={() => props.onChangeText('')}
+          className="-mr-3.5"
         />
       )}
     </View>

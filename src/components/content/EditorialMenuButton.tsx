@@ -2,7 +2,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { useCurrentUser } from '../../store/hooks';
-import { ActionMenuButton, type MenuAction } from '../sheets/ActionMenuButton';
+import { ActionMenuButton } from '../sheets/ActionMenuButton';
+import type { MenuAction } from '../sheets/useActionMenu';
 import { useDeleteAction } from './useDeleteAction';
 
 interface EditorialMenuButtonProps {

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { useCurrentUser } from '../../store/hooks';
-import type { MenuAction } from '../sheets/ActionMenuButton';
+import type { MenuAction } from '../sheets/useActionMenu';
 import { useDeleteAction } from './useDeleteAction';
 import { useReportSheet, type ReportTarget } from './useReportSheet';
 import { useSafetyActions } from './useSafetyActions';

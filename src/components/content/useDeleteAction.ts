@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import type { MenuAction } from '../sheets/ActionMenuButton';
+import type { MenuAction } from '../sheets/useActionMenu';
 import { useConfirmation } from '../sheets/useConfirmation';
 import { useToast } from '../Toast';
 

@@ -1,28 +1,20 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import type { ColorRole } from '../../theme/tokens';
-import type { IconSource } from '../Icon';
 import { IconButton } from '../IconButton';
-import { useOptionSheet } from './useOptionSheet';
-
-export interface MenuAction {
-  label: string;
-  icon: IconSource;
-  onPress: () => void;
-  isDestructive?: boolean;
-}
+import { useActionMenu, type MenuAction } from './useActionMenu';
 
 /** The "more" button of a header or a row. */
 export function ActionMenuButton({ actions, color }: { actions: MenuAction[]; color?: ColorRole }) {
   const { t } = useTranslation();
-  const chooseOption = useOptionSheet();
-
-  async function openMenu() {
-    const options = actions.map(({ onPress, ...option }) => ({ ...option, value: onPress }));
-    const runAction = await chooseOption({ options });
-    runAction?.();
-  }
-
+  const openMenu = useActionMenu();
   if (actions.length === 0) return null;
-  return <IconButton icon={Ellipsis} color={color} label={t('common.more')} onPress={openMenu} />;
+  return (
+    <IconButton
+      icon={Ellipsis}
+      color={color}
+      label={t('common.more')}
+      onPress={() => openMenu(actions)}
+    />
+  );
 }

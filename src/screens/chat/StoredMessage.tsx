@@ -4,7 +4,7 @@ import { Share, View } from 'react-native';
 import type { Conversation, Message } from '../../api/chat';
 import { useAuthorName } from '../../components/content/Author';
 import { useContentActions } from '../../components/content/useContentActions';
-import type { MenuAction } from '../../components/sheets/ActionMenuButton';
+import type { MenuAction } from '../../components/sheets/useActionMenu';
 import { useOptionSheet } from '../../components/sheets/useOptionSheet';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { useReportSheet } from '../../components/content/useReportSheet';
 import { useSafetyActions } from '../../components/content/useSafetyActions';
-import { ActionMenuButton, type MenuAction } from '../../components/sheets/ActionMenuButton';
+import { ActionMenuButton } from '../../components/sheets/ActionMenuButton';
+import type { MenuAction } from '../../components/sheets/useActionMenu';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { useCurrentUser } from '../../store/hooks';
 

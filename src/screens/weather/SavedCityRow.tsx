@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import type { CityChange } from '../../api/weatherCities';
-import { ActionMenuButton, type MenuAction } from '../../components/sheets/ActionMenuButton';
+import { ActionMenuButton } from '../../components/sheets/ActionMenuButton';
+import type { MenuAction } from '../../components/sheets/useActionMenu';
 import { Touchable } from '../../components/Touchable';
 import { TodaySummary } from './TodaySummary';
 

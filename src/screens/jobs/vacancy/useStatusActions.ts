@@ -2,7 +2,7 @@ import CircleOff from 'lucide-react-native/icons/circle-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/types';
-import type { MenuAction } from '../../../components/sheets/ActionMenuButton';
+import type { MenuAction } from '../../../components/sheets/useActionMenu';
 import { useToast } from '../../../components/Toast';
 import type { Vacancy } from '../../../lib/vacancy';
 
