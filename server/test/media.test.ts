@@ -1,4 +1,4 @@
-import { readdir, rm, writeFile } from 'node:fs/promises';
+import { readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -143,5 +143,19 @@ describe('clean-up', () => {
 
     await download(image.url).expect(404);
     await download(image.thumbnailUrl).expect(404);
+  });
+
+  test("deletes a deleted account's images after a storage fault ends", async () => {
+    const owner = await createMember();
+    const image = await uploadImage(owner);
+    const directory = path.join(MEDIA_DIRECTORY, 'public');
+    await rename(directory, `${directory}.offline`);
+    await writeFile(directory, '');
+    await owner.api.delete('/me').expect(204);
+
+    await rm(directory);
+    await rename(`${directory}.offline`, directory);
+    await runPeriodicTasks(context);
+    await download(image.url).expect(404);
   });
 });

@@ -1,7 +1,7 @@
 import type { Feature } from '../feature.js';
 import { detachMedia } from './attachments.js';
+import { deleteUnusedMedia } from './cleanup.js';
 import { mediaRoutes } from './routes.js';
-import { deleteUnusedMedia } from './storage.js';
 
 export const mediaFeature: Feature = {
   routes: mediaRoutes,

@@ -1,19 +1,17 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { Config } from '../../config.js';
 import type { Dependencies } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryRow, queryRows } from '../../database/query.js';
+import { queryRow } from '../../database/query.js';
 import { ApiError } from '../../http/errors.js';
 import { processImage } from './processImage.js';
 import type { MediaPurpose } from './schemas.js';
 import { getFileName } from './urls.js';
 
-const DRAFT_RETENTION_MS = 30 * DAY_MS;
 const VARIANTS = ['full', 'thumbnail'] as const;
 
-interface StoredMedia {
+export interface StoredMedia {
   id: string;
   purpose: MediaPurpose;
 }
@@ -22,7 +20,7 @@ export function getMediaDirectory(config: Config, purpose: MediaPurpose): string
   return path.join(config.MEDIA_DIRECTORY, purpose === 'chat' ? 'private' : 'public');
 }
 
-async function deleteFiles(config: Config, { id, purpose }: StoredMedia): Promise<void> {
+export async function deleteFiles(config: Config, { id, purpose }: StoredMedia): Promise<void> {
   const directory = getMediaDirectory(config, purpose);
   for (const variant of VARIANTS) {
     await rm(path.join(directory, getFileName(id, variant)), { force: true });
@@ -56,29 +54,4 @@ export async function storeImage(
     throw new ApiError(503, 'storage_unavailable', 'The image could not be stored');
   }
   return { id, width, height };
-}
-
-async function deleteUnattachedMedia(
-  { database, config }: Dependencies,
-  condition: string,
-  value: unknown,
-): Promise<void> {
-  const deletedMedia = await queryRows<StoredMedia>(
-    database,
-    `DELETE FROM media
-     WHERE (${condition}) AND NOT EXISTS (SELECT FROM media_attachments WHERE media_id = media.id)
-     RETURNING id, purpose`,
-    [value],
-  );
-  for (const media of deletedMedia) await deleteFiles(config, media);
-}
-
-/** Deletes images that were removed from their posts, and uploads that no draft used in time. */
-export function deleteUnusedMedia(dependencies: Dependencies): Promise<void> {
-  const draftCutoff = addMilliseconds(dependencies.clock.now(), -DRAFT_RETENTION_MS);
-  return deleteUnattachedMedia(dependencies, 'was_attached OR created_at < $1', draftCutoff);
-}
-
-export function deleteUnusedMediaOfOwner(dependencies: Dependencies, ownerId: string) {
-  return deleteUnattachedMedia(dependencies, 'owner_id = $1', ownerId);
 }

@@ -1,7 +1,7 @@
 import type { Context } from '../../context.js';
 import { queryOptionalRow } from '../../database/query.js';
 import { runTransaction } from '../../database/transaction.js';
-import { deleteUnusedMediaOfOwner } from '../media/storage.js';
+import { deleteUnusedMediaOfOwner } from '../media/cleanup.js';
 import { DELETED_USER_NAME } from './author.js';
 import { hashEmail } from './email.js';
 
