@@ -1,21 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { addMilliseconds, DAY_MS, HOUR_MS } from '../../src/clock.js';
+import { addMilliseconds, HOUR_MS } from '../../src/clock.js';
 import { insertJob } from '../../src/features/jobs/queries.js';
 import { SAMPLE_JOBS } from './jobOffers.js';
-import type { SampleContext } from './sampleContext.js';
-
-/** The UTC date that is `dayCount` days after the current time, as YYYY-MM-DD. */
-export function getRelativeDate({ clock }: SampleContext, dayCount: number): string {
-  return addMilliseconds(clock.now(), dayCount * DAY_MS)
-    .toISOString()
-    .slice(0, 10);
-}
+import { getRelativeDate, type SampleContext } from './sampleContext.js';
 
 export async function seedJobs(context: SampleContext): Promise<void> {
   const { database, clock, accountIds } = context;
   for (const { author, ageHours, daysLeft, ...job } of SAMPLE_JOBS) {
     const id = randomUUID();
-    const expiresAt = getRelativeDate(context, daysLeft);
+    const expiresAt = getRelativeDate(clock.now(), daysLeft);
     await insertJob(database, { ...job, id, postedBy: accountIds[author], expiresAt });
     await database.query('UPDATE jobs SET created_at = $2 WHERE id = $1', [
       id,

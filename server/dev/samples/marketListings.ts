@@ -1,7 +1,7 @@
 import type { AccountName } from './accounts.js';
 import * as drawings from './marketDrawings.js';
 
-export interface SampleListing {
+interface SampleListing {
   seller: AccountName;
   /** An item of the seller's shop; otherwise a classified. */
   isItem?: true;

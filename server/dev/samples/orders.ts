@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { queryRows } from '../../src/database/query.js';
 import { insertOrder } from '../../src/features/orders/queries.js';
 import type { OrderInput } from '../../src/features/orders/schemas.js';
-import { getRelativeDate } from './jobs.js';
-import type { SampleContext } from './sampleContext.js';
+import { getRelativeDate, type SampleContext } from './sampleContext.js';
 
 interface SampleOrder extends Omit<OrderInput, 'deadline' | 'placeId'> {
   daysLeft: number;
@@ -103,7 +102,7 @@ export async function seedOrders(context: SampleContext): Promise<void> {
       ...order,
       id: randomUUID(),
       moderatorId: context.accountIds.moderator,
-      deadline: getRelativeDate(context, daysLeft),
+      deadline: getRelativeDate(context.clock.now(), daysLeft),
       placeId: companyIndex === undefined ? null : companies[companyIndex]?.id,
     });
   }

@@ -5,12 +5,18 @@ import { attachMedia } from '../../src/features/media/attachments.js';
 import type { MediaPurpose } from '../../src/features/media/schemas.js';
 import { storeImage } from '../../src/features/media/storage.js';
 import { buildMediaUrl } from '../../src/features/media/urls.js';
+import { addDays } from '../../src/features/weather/localDate.js';
 import type { AccountIds } from './accounts.js';
 
 export interface SampleContext extends Omit<Context, 'database'> {
   /** The seeder's transaction. */
   database: Queryable;
   accountIds: AccountIds;
+}
+
+/** The UTC date that is `dayCount` days after `now`, as YYYY-MM-DD. */
+export function getRelativeDate(now: Date, dayCount: number): string {
+  return addDays(now.toISOString().slice(0, 10), dayCount);
 }
 
 /** Stores a drawing as `ownerId`'s upload, and returns the URL to pass to `attachMedia`. */

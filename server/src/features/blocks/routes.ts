@@ -25,8 +25,8 @@ const blockMember = defineRoute({
   params: userIdParamsSchema,
   async handler({ database, viewer, params: { userId } }) {
     if (userId === viewer.id) throw new ValidationError({ userId: 'invalid' });
-    if (!(await queries.insertBlock(database, viewer.id, userId)))
-      throw new NotFoundError('member');
+    const isUserFound = await queries.insertBlock(database, viewer.id, userId);
+    if (!isUserFound) throw new NotFoundError('member');
   },
 });
 

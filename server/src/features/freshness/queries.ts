@@ -1,8 +1,7 @@
 import { DAY_MS, HOUR_MS } from '../../clock.js';
-import type { MemberContext } from '../../context.js';
+import type { Context } from '../../context.js';
 import { queryRow, queryRows } from '../../database/query.js';
 import { findCity } from '../cities/cityList.js';
-import { buildSummariesSql, findContentType } from '../content/summaries.js';
 import { listRates } from '../rates/queries.js';
 import type { RateCode } from '../rates/schemas.js';
 import { listForecasts } from '../weather/forecastQueries.js';
@@ -23,7 +22,7 @@ function assessAge(kind: keyof typeof MAX_AGES_MS, updatedAt: string | null, now
   return { updatedAt, isStale };
 }
 
-async function assessRates({ database, clock }: MemberContext): Promise<Freshness['rates']> {
+async function assessRates({ database, clock }: Context): Promise<Freshness['rates']> {
   const times = new Map((await listRates(database)).map(({ code, at }) => [code, at]));
   return [...new Set([...HOME_RATE_CODES, ...times.keys()])].map((code) => ({
     code,
@@ -31,7 +30,7 @@ async function assessRates({ database, clock }: MemberContext): Promise<Freshnes
   }));
 }
 
-async function assessForecasts(context: MemberContext): Promise<Freshness['forecasts']> {
+async function assessForecasts(context: Context): Promise<Freshness['forecasts']> {
   const now = context.clock.now();
   const rows = await queryRows<{ cityId: string; count: number }>(
     context.database,
@@ -49,20 +48,15 @@ async function assessForecasts(context: MemberContext): Promise<Freshness['forec
   }));
 }
 
-async function assessContent(context: MemberContext, type: 'news' | 'video') {
-  const now = context.clock.now();
-  const contentType = findContentType(context, type);
-  if (!contentType) return assessAge(type, null, now);
+async function assessContent({ database, clock }: Context, type: 'news' | 'video') {
   const { newestAt } = await queryRow<{ newestAt: string | null }>(
-    context.database,
-    `SELECT max("createdAt") AS "newestAt"
-     FROM (${buildSummariesSql([contentType], () => '"isVisible"')}) summary`,
-    [context.viewer.id, now],
+    database,
+    `SELECT max(published_at) AS "newestAt" FROM ${type === 'news' ? 'articles' : 'videos'}`,
   );
-  return assessAge(type, newestAt, now);
+  return assessAge(type, newestAt, clock.now());
 }
 
-export async function getFreshness(context: MemberContext): Promise<Freshness> {
+export async function getFreshness(context: Context): Promise<Freshness> {
   return {
     rates: await assessRates(context),
     forecasts: await assessForecasts(context),

@@ -13,7 +13,7 @@ const getKanji = defineRoute({
   params: kanjiParamsSchema,
   response: kanjiSchema,
   async handler({ database, params }) {
-    return requireFound(await findKanji(database, params.character.normalize('NFKC')), 'Kanji');
+    return requireFound(await findKanji(database, params.character.normalize('NFKC')), 'kanji');
   },
 });
 

@@ -26,6 +26,8 @@ export async function attachMedia(
   transaction: Queryable,
   { targetId, ownerId, purpose, urls, field }: Attachments,
 ): Promise<void> {
+  if (urls.length === 0) return detachMedia(transaction, targetId);
+
   const mediaIds = urls.map(parseMediaId);
   const { rowCount } = await transaction.query(
     `UPDATE media SET was_attached = true

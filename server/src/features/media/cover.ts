@@ -5,7 +5,7 @@ import { attachMedia, buildMediaIdsSql } from './attachments.js';
 import { mediaUrlSchema } from './schemas.js';
 import { buildMediaUrl, buildThumbnailUrl } from './urls.js';
 
-/** The response fields of the one optional image of an article or a video. */
+/** The response fields of the one optional image of an article, a video or a shop. */
 export const coverFields = { coverUrl: z.string().nullable(), thumbnailUrl: z.string().nullable() };
 
 export const coverInputSchema = mediaUrlSchema.nullable().default(null);
@@ -31,11 +31,12 @@ export function addCoverUrls<Row extends { coverId: string | null }>(
 
 export function attachCover(
   transaction: Queryable,
-  { id, moderatorId, coverUrl }: { id: string; moderatorId: string; coverUrl: string | null },
+  { id, coverUrl }: { id: string; coverUrl?: string | null },
+  ownerId: string,
 ) {
   return attachMedia(transaction, {
     targetId: id,
-    ownerId: moderatorId,
+    ownerId,
     purpose: 'post',
     urls: coverUrl ? [coverUrl] : [],
     field: 'coverUrl',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../../http/validation.js';
 
-export const mediaPurposeSchema = z
+const mediaPurposeSchema = z
   .enum(['avatar', 'post', 'chat'])
   .meta({ id: 'MediaPurpose', description: 'Chat images are private; the others are public' });
 

@@ -10,7 +10,7 @@ import { buildIsSavedSql } from '../saved/queries.js';
 import { parseBlocks } from './parseBlocks.js';
 import type { Article, ArticleInput, ArticleQuery, ArticleSummary } from './schemas.js';
 
-const SUMMARY_COLUMNS = `a.id, a.title, a.category, a.published_at AS "publishedAt", ${buildCoverSql('a.id')}`;
+const SUMMARY_COLUMNS_SQL = `a.id, a.title, a.category, a.published_at AS "publishedAt", ${buildCoverSql('a.id')}`;
 
 export const articleContentType: ContentType = {
   type: 'news',
@@ -25,7 +25,7 @@ export async function listArticles({ database, config }: Context, query: Article
   const page = await queryPage<CoverRow<ArticleSummary>>(
     database,
     {
-      sql: `SELECT ${SUMMARY_COLUMNS} FROM articles a WHERE $1::text IS NULL OR a.category = $1`,
+      sql: `SELECT ${SUMMARY_COLUMNS_SQL} FROM articles a WHERE $1::text IS NULL OR a.category = $1`,
       values: [query.category],
       orderBy: ['publishedAt', 'id'],
       direction: 'DESC',
@@ -41,7 +41,7 @@ export async function getArticle(
 ): Promise<Article> {
   const row = await queryOptionalRow<Omit<CoverRow<Article>, 'blocks' | 'shareUrl'>>(
     database,
-    `SELECT ${SUMMARY_COLUMNS}, a.body, ${buildIsSavedSql('a.id')} AS "isSaved"
+    `SELECT ${SUMMARY_COLUMNS_SQL}, a.body, ${buildIsSavedSql('a.id')} AS "isSaved"
      FROM articles a WHERE a.id = $2`,
     [viewer?.id, id],
   );
@@ -61,7 +61,7 @@ export async function insertArticle(
     'INSERT INTO articles (id, category, title, body) VALUES ($1, $2, $3, $4)',
     [article.id, article.category, article.title, article.body],
   );
-  await attachCover(transaction, article);
+  await attachCover(transaction, article, article.moderatorId);
 }
 
 export async function updateArticle(
@@ -72,5 +72,5 @@ export async function updateArticle(
     'UPDATE articles SET category = $2, title = $3, body = $4 WHERE id = $1',
     [article.id, article.category, article.title, article.body],
   );
-  await attachCover(transaction, article);
+  await attachCover(transaction, article, article.moderatorId);
 }

@@ -49,22 +49,22 @@ export async function getVideo(
   return addCoverUrls(config, requireFound(row, 'video'));
 }
 
-function listValues({ id, level, title, videoId, description }: EditorialValues<VideoInput>) {
+function toColumnValues({ id, level, title, videoId, description }: EditorialValues<VideoInput>) {
   return [id, level, title, parseVideoId(videoId), description];
 }
 
 export async function insertVideo(transaction: Queryable, video: EditorialValues<VideoInput>) {
   await transaction.query(
     'INSERT INTO videos (id, level, title, video_id, description) VALUES ($1, $2, $3, $4, $5)',
-    listValues(video),
+    toColumnValues(video),
   );
-  await attachCover(transaction, video);
+  await attachCover(transaction, video, video.moderatorId);
 }
 
 export async function updateVideo(transaction: Queryable, video: EditorialValues<VideoInput>) {
   await transaction.query(
     'UPDATE videos SET level = $2, title = $3, video_id = $4, description = $5 WHERE id = $1',
-    listValues(video),
+    toColumnValues(video),
   );
-  await attachCover(transaction, video);
+  await attachCover(transaction, video, video.moderatorId);
 }

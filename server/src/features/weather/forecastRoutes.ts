@@ -16,7 +16,6 @@ import { logModerationAction } from '../moderation/actionLog.js';
 import { positionQueryFields } from '../places/position.js';
 import { findNearestForecast, listForecasts } from './forecastQueries.js';
 import { planForecastImport, planForecasts, storeForecasts } from './importForecasts.js';
-import { isTooFarAhead } from './parseForecastsCsv.js';
 import * as schemas from './schemas.js';
 
 const MAX_LOGGED_CITY_COUNT = 10;
@@ -78,7 +77,7 @@ const putForecastDay = defineRoute({
   body: schemas.dayInputSchema,
   async handler(context) {
     const { database, clock, params, body } = context;
-    if (isTooFarAhead(params.date, clock.now())) {
+    if (schemas.isTooFarAhead(params.date, clock.now())) {
       throw new ValidationError({ date: 'too_far_ahead' });
     }
     const forecast = { ...body, city: getCity(params.cityId), date: params.date };

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { createPreviewSchema, rowOutcomeSchema } from '../../csv/importPlan.js';
 import { timestampSchema } from '../../http/validation.js';
-import { cityEntries, cityIdSchema } from '../cities/cityList.js';
+import { cityEntries, cityIdSchema, TIME_ZONES } from '../cities/cityList.js';
 import { citySchema } from '../cities/schemas.js';
+import { addDays, getLocalDate } from './localDate.js';
 
 export const FORECAST_DAY_COUNT = 5;
 export const MAX_DAYS_AHEAD = 16;
@@ -31,6 +32,11 @@ type DayValues = z.output<typeof dayValuesSchema>;
 
 export function checkTemperatureOrder({ minC, maxC }: DayValues, context: z.RefinementCtx): void {
   if (maxC < minC) context.addIssue({ code: 'custom', path: ['maxC'], message: 'max_below_min' });
+}
+
+/** A later date is a typing error or has its day and month swapped. */
+export function isTooFarAhead(date: string, now: Date): boolean {
+  return date > addDays(getLocalDate(now, TIME_ZONES.JP), MAX_DAYS_AHEAD);
 }
 
 export const dayInputSchema = dayValuesSchema.superRefine(checkTemperatureOrder);
