@@ -1,5 +1,5 @@
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Image, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -19,7 +19,7 @@ function selectTone(name: string): Tone {
   return INITIAL_TONES[checksum % INITIAL_TONES.length] ?? 'neutral';
 }
 
-export function Avatar({ name, imageUrl, size = 40 }: AvatarProps) {
+export const Avatar = memo(function Avatar({ name, imageUrl, size = 40 }: AvatarProps) {
   const [failedUrl, setFailedUrl] = useState<string>();
   const { background, content } = TONES[name ? selectTone(name) : 'neutral'];
   const variant = size >= 56 ? 'screenTitle' : size >= 36 ? 'rowTitle' : 'tab';
@@ -45,4 +45,4 @@ export function Avatar({ name, imageUrl, size = 40 }: AvatarProps) {
       )}
     </View>
   );
-}
+});

@@ -5,11 +5,10 @@ import { View } from 'react-native';
 import { useListCitiesQuery } from '../api/cities';
 import type { Schemas } from '../api/types';
 import { useCachedQuery } from '../hooks/useCachedQuery';
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { getLocalName } from '../lib/getLocalName';
 import { useLanguage } from '../store/hooks';
+import { DebouncedSearchField } from './DebouncedSearchField';
 import { MenuRow } from './MenuRow';
-import { SearchField } from './SearchField';
 import { useSheet } from './sheets/SheetContext';
 import { EmptyState } from './states/EmptyState';
 import { QueryView } from './states/QueryView';
@@ -25,8 +24,7 @@ interface CityPickerProps {
 function CityPicker({ country, onSelect }: CityPickerProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [text, setText] = useState('');
-  const q = useDebouncedValue(text.trim());
+  const [q, setQuery] = useState('');
   const query = useCachedQuery(q ? null : ['cities', country], useListCitiesQuery({ q, country }));
 
   function describeLocation(city: City): string {
@@ -52,7 +50,7 @@ function CityPicker({ country, onSelect }: CityPickerProps) {
   return (
     <>
       <View className="px-4 pb-2">
-        <SearchField value={text} onChangeText={setText} placeholder={t('cities.search')} />
+        <DebouncedSearchField query={q} onChangeQuery={setQuery} placeholder={t('cities.search')} />
       </View>
       <QueryView query={query} skeleton={<RowsSkeleton />}>
         {({ items }) =>

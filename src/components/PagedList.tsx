@@ -1,5 +1,17 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import type { PagedQuery } from '../hooks/usePagedQuery';
@@ -21,6 +33,7 @@ interface PagedListProps<Item> extends Pick<
   ref?: RefObject<FlashListRef<Item> | null>;
   query: PagedQuery<Item>;
   getKey: (item: Item) => string;
+  /** Every row renders again when this changes, so a list with a search passes a stable function. */
   renderItem: (item: Item, index: number) => ReactElement;
   /** An `EmptyState`: for no content, or for no match when a filter is set. */
   empty: ReactElement;
@@ -69,6 +82,10 @@ export function PagedList<Item>({
   const ownRef = useRef<FlashListRef<Item>>(null);
   const listRef = ref ?? ownRef;
   const refreshControl = usePullToRefresh(refetch);
+  const renderCell = useCallback(
+    ({ item, index }: ListRenderItemInfo<Item>) => renderItem(item, index),
+    [renderItem],
+  );
   const pendingView = error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
   const isStale = error !== undefined && items !== undefined && !nextPage?.hasFailed;
 
@@ -83,7 +100,7 @@ export function PagedList<Item>({
         ref={listRef}
         data={items ?? []}
         keyExtractor={getKey}
-        renderItem={({ item, index }) => renderItem(item, index)}
+        renderItem={renderCell}
         ItemSeparatorComponent={hasDividers ? Divider : undefined}
         ListHeaderComponent={
           <>

@@ -1,6 +1,6 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Icon, type IconSource } from './Icon';
 
@@ -12,7 +12,11 @@ interface RemoteImageProps {
   className: string;
 }
 
-export function RemoteImage({ url, placeholderIcon = ImageIcon, className }: RemoteImageProps) {
+export const RemoteImage = memo(function RemoteImage({
+  url,
+  placeholderIcon = ImageIcon,
+  className,
+}: RemoteImageProps) {
   const [failedUrl, setFailedUrl] = useState<string>();
   const hasFailed = !!url && url === failedUrl;
   return (
@@ -28,4 +32,4 @@ export function RemoteImage({ url, placeholderIcon = ImageIcon, className }: Rem
       )}
     </View>
   );
-}
+});

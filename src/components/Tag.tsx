@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 
-export function Tag({ label, tone = 'neutral' }: { label: string; tone?: Tone }) {
+export const Tag = memo(function Tag({ label, tone = 'neutral' }: { label: string; tone?: Tone }) {
   const { background, content } = TONES[tone];
   return (
     <View className={`shrink rounded-tag px-2 ${background}`}>
@@ -11,4 +12,4 @@ export function Tag({ label, tone = 'neutral' }: { label: string; tone?: Tone })
       </Text>
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors } from '../theme/ThemeProvider';
 import {
@@ -14,7 +15,13 @@ export interface TextProps extends NativeTextProps {
   weight?: FontWeight;
 }
 
-export function Text({ variant = 'body', color = 'primary', weight, style, ...props }: TextProps) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'primary',
+  weight,
+  style,
+  ...props
+}: TextProps) {
   const colors = useColors();
   const { fontSize, lineHeight, weight: defaultWeight } = typeScale[variant];
   const fontFamily = fontFamilies[weight ?? defaultWeight];
@@ -24,4 +31,4 @@ export function Text({ variant = 'body', color = 'primary', weight, style, ...pr
       {...props}
     />
   );
-}
+});

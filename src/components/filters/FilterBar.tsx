@@ -1,12 +1,10 @@
 import { View } from 'react-native';
-import { SearchField } from '../SearchField';
+import { DebouncedSearchField, type DebouncedSearchFieldProps } from '../DebouncedSearchField';
 import { ActiveFilterChips, type ActiveFilter } from './ActiveFilterChips';
 import { FilterButton } from './FilterButton';
 
 interface FilterBarProps {
-  searchText: string;
-  onChangeSearchText: (text: string) => void;
-  searchPlaceholder: string;
+  search: DebouncedSearchFieldProps;
   filterLabel: string;
   activeFilters: ActiveFilter[];
   onOpenFilters: () => void;
@@ -18,11 +16,7 @@ export function FilterBar(props: FilterBarProps) {
     <View className="gap-1 pb-1">
       <View className="flex-row gap-2 px-4">
         <View className="flex-1">
-          <SearchField
-            value={props.searchText}
-            onChangeText={props.onChangeSearchText}
-            placeholder={props.searchPlaceholder}
-          />
+          <DebouncedSearchField {...props.search} />
         </View>
         <FilterButton
           label={props.filterLabel}

@@ -1,5 +1,4 @@
 import { useState, type ComponentType } from 'react';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useForm, type FieldErrors, type FieldProps } from '../../hooks/useForm';
 import type { FieldRule } from '../../lib/fieldValidation';
 import { useSheet } from '../sheets/SheetContext';
@@ -50,8 +49,7 @@ export function useFilters<Filters extends object>(options: FilterOptions<Filter
   const { title, defaults, getLabels, searchPlaceholder } = options;
   const openSheet = useSheet();
   const [filters, setFilters] = useState(defaults);
-  const [searchText, setSearchText] = useState('');
-  const q = useDebouncedValue(searchText.trim());
+  const [q, setQuery] = useState('');
 
   const labels = getLabels(filters);
   const activeFilters = (Object.keys(defaults) as (keyof Filters)[]).flatMap((name) => {
@@ -70,7 +68,7 @@ export function useFilters<Filters extends object>(options: FilterOptions<Filter
 
   function clearAll() {
     setFilters(defaults);
-    setSearchText('');
+    setQuery('');
   }
 
   return {
@@ -80,9 +78,7 @@ export function useFilters<Filters extends object>(options: FilterOptions<Filter
     isFiltered: q !== '' || activeFilters.length > 0,
     clearAll,
     barProps: {
-      searchText,
-      onChangeSearchText: setSearchText,
-      searchPlaceholder,
+      search: { query: q, onChangeQuery: setQuery, placeholder: searchPlaceholder },
       filterLabel: title,
       activeFilters,
       onOpenFilters: openFilterSheet,

@@ -1,4 +1,4 @@
-import type { ComponentClass, ReactNode } from 'react';
+import { memo, type ComponentClass, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 import ShimmerPlaceholder from 'react-native-shimmer-placeholder';
@@ -13,7 +13,11 @@ interface SkeletonBlockProps {
   radius?: number;
 }
 
-export function SkeletonBlock({ width, height = 14, radius = radii.tag }: SkeletonBlockProps) {
+export const SkeletonBlock = memo(function SkeletonBlock({
+  width,
+  height = 14,
+  radius = radii.tag,
+}: SkeletonBlockProps) {
   const { LinearGradient } = useDeviceServices().components;
   const colors = useColors();
   return (
@@ -27,7 +31,7 @@ export function SkeletonBlock({ width, height = 14, radius = radii.tag }: Skelet
       style={{ width, borderRadius: radius }}
     />
   );
-}
+});
 
 /** Announces its blocks to screen readers as one loading indicator. */
 export function SkeletonGroup({ children }: { children: ReactNode }) {

@@ -9,18 +9,19 @@ import { View } from 'react-native';
 import { useListThreadsInfiniteQuery } from '../../api/forum';
 import type { Schemas } from '../../api/types';
 import { ChipGroup } from '../../components/ChipGroup';
+import { DebouncedSearchField } from '../../components/DebouncedSearchField';
 import { FloatingButton } from '../../components/FloatingButton';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { EmptyState } from '../../components/states/EmptyState';
 import { NoMatchState } from '../../components/states/NoMatchState';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { ThreadRow } from './ThreadRow';
 import { useTopicOptions } from './useTopicOptions';
+
+const renderThread = (thread: Schemas['Thread']) => <ThreadRow thread={thread} />;
 
 export function ForumScreen() {
   const { t } = useTranslation();
@@ -28,18 +29,21 @@ export function ForumScreen() {
   const runMemberAction = useMemberAction();
   const topicOptions = useTopicOptions();
   const [topic, setTopic] = useState<Schemas['Topic']>();
-  /** Null while the search field is closed. */
-  const [searchText, setSearchText] = useState<string | null>(null);
-  const q = useDebouncedValue(searchText?.trim() ?? '');
+  const [isSearching, setIsSearching] = useState(false);
+  const [q, setQuery] = useState('');
   const query = usePagedQuery(
     q ? null : ['threads', topic],
     useListThreadsInfiniteQuery({ topic, q }),
   );
-  const isSearching = searchText !== null;
+
+  function closeSearch() {
+    setIsSearching(false);
+    setQuery('');
+  }
 
   function clearFilters() {
     setTopic(undefined);
-    setSearchText(null);
+    closeSearch();
   }
 
   return (
@@ -50,16 +54,16 @@ export function ForumScreen() {
         <IconButton
           icon={isSearching ? X : Search}
           label={t(isSearching ? 'forum.closeSearch' : 'common.search')}
-          onPress={() => setSearchText(isSearching ? null : '')}
+          onPress={isSearching ? closeSearch : () => setIsSearching(true)}
         />
       }
     >
       {isSearching && (
         <View className="px-4 pb-2">
-          <SearchField
+          <DebouncedSearchField
             autoFocus
-            value={searchText}
-            onChangeText={setSearchText}
+            query={q}
+            onChangeQuery={setQuery}
             placeholder={t('forum.search')}
           />
         </View>
@@ -72,7 +76,7 @@ export function ForumScreen() {
       <PagedList
         query={query}
         getKey={(thread) => thread.id}
-        renderItem={(thread) => <ThreadRow thread={thread} />}
+        renderItem={renderThread}
         hasFloatingButton
         empty={
           q || topic ? (

@@ -19,6 +19,8 @@ import { JobRow } from './JobRow';
 import { useJobFilters } from './useJobFilters';
 import { useKindOptions } from './useKindOptions';
 
+const renderJob = (job: Schemas['JobSummary']) => <JobRow job={job} />;
+
 export function JobsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -42,7 +44,7 @@ export function JobsScreen() {
         key={JSON.stringify([kind, params])}
         query={query}
         getKey={(job) => job.id}
-        renderItem={(job) => <JobRow job={job} />}
+        renderItem={renderJob}
         hasFloatingButton
         empty={
           isFiltered ? (

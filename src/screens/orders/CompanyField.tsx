@@ -5,14 +5,13 @@ import { View } from 'react-native';
 import { useListPlacesInfiniteQuery } from '../../api/places';
 import type { Schemas } from '../../api/types';
 import { Button } from '../../components/Button';
+import { DebouncedSearchField } from '../../components/DebouncedSearchField';
 import type { FieldLabelProps } from '../../components/form/FieldFrame';
 import { PickerField } from '../../components/form/PickerField';
-import { SearchField } from '../../components/SearchField';
 import { useSheet } from '../../components/sheets/SheetContext';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryView } from '../../components/states/QueryView';
 import { RowsSkeleton } from '../../components/states/Skeleton';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { FieldProps } from '../../hooks/useForm';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { CompanyRow } from './CompanyRow';
@@ -21,8 +20,7 @@ type Company = Pick<Schemas['OrderCompany'], 'id' | 'name'>;
 
 function CompanyPicker({ onSelect }: { onSelect: (company: Company) => void }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const q = useDebouncedValue(searchText.trim());
+  const [q, setQuery] = useState('');
   const query = usePagedQuery(null, useListPlacesInfiniteQuery({ category: 'labour_export', q }));
 
   function renderCompanies(places: Schemas['PlaceSummary'][]) {
@@ -48,9 +46,9 @@ function CompanyPicker({ onSelect }: { onSelect: (company: Company) => void }) {
   return (
     <>
       <View className="px-4 pb-2">
-        <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
+        <DebouncedSearchField
+          query={q}
+          onChangeQuery={setQuery}
           placeholder={t('orders.searchCompany')}
         />
       </View>

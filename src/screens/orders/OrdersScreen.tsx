@@ -3,6 +3,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useListOrdersInfiniteQuery } from '../../api/orders';
+import type { Schemas } from '../../api/types';
 import { FilterBar } from '../../components/filters/FilterBar';
 import { FloatingButton } from '../../components/FloatingButton';
 import { PagedList } from '../../components/PagedList';
@@ -13,6 +14,8 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useCurrentUser } from '../../store/hooks';
 import { OrderRow } from './OrderRow';
 import { useOrderFilters } from './useOrderFilters';
+
+const renderOrder = (order: Schemas['Order']) => <OrderRow order={order} />;
 
 export function OrdersScreen() {
   const { t } = useTranslation();
@@ -35,7 +38,7 @@ export function OrdersScreen() {
         key={JSON.stringify(params)}
         query={query}
         getKey={(order) => order.id}
-        renderItem={(order) => <OrderRow order={order} />}
+        renderItem={renderOrder}
         hasFloatingButton={isModerator}
         empty={isFiltered ? <NoMatchState onClear={clearAll} /> : emptyState}
       />

@@ -9,16 +9,15 @@ import { useListPlacesInfiniteQuery } from '../../api/places';
 import type { Schemas } from '../../api/types';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
+import { DebouncedSearchField } from '../../components/DebouncedSearchField';
 import { FloatingButton } from '../../components/FloatingButton';
 import { MenuRow } from '../../components/MenuRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { EmptyState } from '../../components/states/EmptyState';
 import { NoMatchState } from '../../components/states/NoMatchState';
 import { RowsSkeleton } from '../../components/states/Skeleton';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useCurrentUser } from '../../store/hooks';
@@ -30,6 +29,8 @@ import { useDevicePosition } from './useDevicePosition';
 /** Vietnam lies west of this longitude, and Japan east of it. */
 const DIVIDING_LONGITUDE = 120;
 
+const renderPlace = (place: Schemas['PlaceSummary']) => <PlaceRow place={place} />;
+
 export function PlacesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -39,8 +40,7 @@ export function PlacesScreen() {
   const { status, position, requestPosition } = useDevicePosition();
   const [chosenCountry, setChosenCountry] = useState<Schemas['Country']>();
   const [category, setCategory] = useState<Schemas['PlaceCategory']>();
-  const [searchText, setSearchText] = useState('');
-  const q = useDebouncedValue(searchText.trim());
+  const [q, setQuery] = useState('');
   const deviceCountry = position && (position.lng > DIVIDING_LONGITUDE ? 'JP' : 'VN');
   const country = chosenCountry ?? deviceCountry ?? user?.country ?? 'VN';
   const otherCountry = country === 'VN' ? 'JP' : 'VN';
@@ -53,7 +53,7 @@ export function PlacesScreen() {
 
   function clearFilters() {
     setCategory(undefined);
-    setSearchText('');
+    setQuery('');
   }
 
   const header = (
@@ -106,11 +106,7 @@ export function PlacesScreen() {
       }
     >
       <View className="px-4 pb-2">
-        <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder={t('places.search')}
-        />
+        <DebouncedSearchField query={q} onChangeQuery={setQuery} placeholder={t('places.search')} />
       </View>
       <ChipGroup
         options={[{ value: undefined, label: t('common.all') }, ...categoryOptions]}
@@ -123,7 +119,7 @@ export function PlacesScreen() {
         query={query}
         header={header}
         getKey={(place) => place.id}
-        renderItem={(place) => <PlaceRow place={place} />}
+        renderItem={renderPlace}
         skeleton={<RowsSkeleton thumbnailSize={48} />}
         hasFloatingButton={isModerator}
         empty={empty}

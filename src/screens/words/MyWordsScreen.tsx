@@ -3,10 +3,10 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import Layers from 'lucide-react-native/icons/layers';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { JLPT_LEVELS } from '../../api/dictionary';
+import { JLPT_LEVELS, type EntrySummary } from '../../api/dictionary';
 import { ChipGroup } from '../../components/ChipGroup';
 import { FloatingButton } from '../../components/FloatingButton';
 import { IconButton } from '../../components/IconButton';
@@ -47,6 +47,10 @@ export function MyWordsScreen() {
         ({ jlpt }) => level === 'all' || level === (jlpt ?? 'other'),
       ),
     [allWords, searchText, level],
+  );
+  const renderWord = useCallback(
+    (word: EntrySummary) => <WordRow entry={word} onOpen={openWord} />,
+    [openWord],
   );
   const hasWords = Boolean(allWords?.length);
 
@@ -103,7 +107,7 @@ export function MyWordsScreen() {
         key={`${level}:${order}:${searchText === ''}`}
         query={{ ...query, data: words }}
         getKey={({ id }) => id}
-        renderItem={(word) => <WordRow entry={word} onOpen={openWord} />}
+        renderItem={renderWord}
         header={
           !!words?.length && (
             <Text variant="caption" color="tertiary" className="px-4 pt-2">

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Divider } from '../../../components/Divider';
 import { DictionaryCredit } from '../DictionaryCredit';
 import type { WordRowHandlers } from '../WordRow';
@@ -15,8 +15,12 @@ interface ResultListProps extends WordRowHandlers {
 }
 
 export const ResultList = memo(function ResultList(props: ResultListProps) {
-  const { results, query, header, empty, ...handlers } = props;
+  const { results, query, header, empty, onOpen, onSave } = props;
   const listRef = useRef<FlashListRef<Result>>(null);
+  const renderResult = useCallback(
+    ({ item }: { item: Result }) => <ResultRow {...item} onOpen={onOpen} onSave={onSave} />,
+    [onOpen, onSave],
+  );
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -27,7 +31,7 @@ export const ResultList = memo(function ResultList(props: ResultListProps) {
       ref={listRef}
       data={results}
       keyExtractor={({ item }) => item.id}
-      renderItem={({ item }) => <ResultRow {...item} {...handlers} />}
+      renderItem={renderResult}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
