@@ -1,31 +1,39 @@
-import { createHash } from 'node:crypto';
-import type { QueryConfig, QueryResultRow } from 'pg';
+import type { QueryResult, QueryResultRow } from 'pg';
 import type { Queryable } from './pool.js';
 
-type Statement = string | QueryConfig;
+const statementNames = new Map<string, string>();
+
+function getStatementName(sql: string): string {
+  const name = statementNames.get(sql) ?? `statement_${statementNames.size}`;
+  statementNames.set(sql, name);
+  return name;
+}
 
 /**
- * Names the statement, so that each connection parses it once and PostgreSQL may reuse a generic
- * plan. Use it only if the best plan is the same for all parameter values, which excludes optional
- * filters on indexed columns. `sql` must come from a fixed set: a connection keeps every statement.
+ * Runs `sql` as a prepared statement, which each connection parses and plans once. A connection
+ * keeps every statement, so `sql` must come from a fixed set: pass all input in `values`.
  */
-export function prepareStatement(sql: string): QueryConfig {
-  return { name: createHash('sha256').update(sql).digest('base64url'), text: sql };
+export function runStatement<Row extends QueryResultRow>(
+  database: Queryable,
+  sql: string,
+  values: unknown[] = [],
+): Promise<QueryResult<Row>> {
+  return database.query<Row>({ name: getStatementName(sql), text: sql, values });
 }
 
 export async function queryRows<Row extends QueryResultRow>(
   database: Queryable,
-  sql: Statement,
-  values: unknown[] = [],
+  sql: string,
+  values?: unknown[],
 ): Promise<Row[]> {
-  return (await database.query<Row>(sql, values)).rows;
+  return (await runStatement<Row>(database, sql, values)).rows;
 }
 
 /** Returns the first row, or undefined when there is none. */
 export async function queryOptionalRow<Row extends QueryResultRow>(
   database: Queryable,
-  sql: Statement,
-  values: unknown[] = [],
+  sql: string,
+  values?: unknown[],
 ): Promise<Row | undefined> {
   return (await queryRows<Row>(database, sql, values))[0];
 }
@@ -33,10 +41,10 @@ export async function queryOptionalRow<Row extends QueryResultRow>(
 /** For a statement that always returns a row, such as `INSERT ... RETURNING` or an aggregate. */
 export async function queryRow<Row extends QueryResultRow>(
   database: Queryable,
-  sql: Statement,
-  values: unknown[] = [],
+  sql: string,
+  values?: unknown[],
 ): Promise<Row> {
   const row = await queryOptionalRow<Row>(database, sql, values);
-  if (!row) throw new Error(`Query returned no row: ${typeof sql === 'string' ? sql : sql.text}`);
+  if (!row) throw new Error(`Query returned no row: ${sql}`);
   return row;
 }

@@ -1,7 +1,8 @@
 import pg from 'pg';
 import { z } from 'zod';
+import { addParameter } from '../database/parameters.js';
 import type { Queryable } from '../database/pool.js';
-import { prepareStatement, queryRows } from '../database/query.js';
+import { queryRows } from '../database/query.js';
 import { ValidationError } from './errors.js';
 
 const DEFAULT_PAGE_SIZE = 20;
@@ -25,15 +26,23 @@ export function createPageSchema<Item extends z.ZodType>(id: string, itemSchema:
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() }).meta({ id });
 }
 
+/** For a statement that has to apply the page's order and cursor in a subquery too. */
+export interface PageOrder {
+  /** The placeholder for the number of rows that a page reads. */
+  rowCountSql: string;
+  /** Whether a row of the alias `page` follows the cursor. */
+  cursorSql: string;
+  /** The first rows of `selectSql` after the cursor, in order; by default, as many as a page reads. */
+  buildRowsSql: (selectSql: string, rowCountSql?: string) => string;
+}
+
 interface PageStatement<Row> {
-  /** A SELECT without ORDER BY or LIMIT, or several to merge, each of which reads only one page. */
-  sql: string | string[];
+  /** A SELECT without ORDER BY or LIMIT. */
+  sql: string | ((order: PageOrder) => string);
   values: unknown[];
   /** Output columns of `sql` that are never null and together unique. Index them in this order. */
   orderBy: (keyof Row & string)[];
   direction: 'ASC' | 'DESC';
-  /** See `prepareStatement` for when this is safe. */
-  isPrepared?: boolean;
 }
 
 function decodeCursor(cursor: string, keyCount: number): string[] {
@@ -55,32 +64,28 @@ function isDataException(error: unknown): boolean {
  */
 export async function queryPage<Row extends object>(
   database: Queryable,
-  { sql, values, orderBy, direction, isPrepared }: PageStatement<Row>,
+  { sql, values, orderBy, direction }: PageStatement<Row>,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Row>> {
-  const columns = orderBy.map((column) => `page.${pg.escapeIdentifier(column)}`);
+  const columns = orderBy.map((column) => `page."${column}"`);
+  const pageValues = [...values];
+  const rowCountSql = `${addParameter(pageValues, limit + 1)}::bigint`;
   const keys = cursor ? decodeCursor(cursor, columns.length) : [];
-  const placeholders = keys.map((_key, index) => `$${values.length + index + 1}`);
-  const operator = direction === 'ASC' ? '>' : '<';
+  const keysSql = keys.map((key) => addParameter(pageValues, key)).join();
+  const cursorSql = cursor
+    ? `(${columns.join()}) ${direction === 'ASC' ? '>' : '<'} (${keysSql})`
+    : 'true';
+  const orderSql = columns.map((column) => `${column} ${direction}`).join();
 
-  const buildPageSql = (select: string, filterSql = '') => `
-    FROM (${select}) page ${filterSql}
-    ORDER BY ${columns.map((column) => `${column} ${direction}`).join()} LIMIT ${limit + 1}`;
-
-  const cursorSql = cursor ? `WHERE (${columns.join()}) ${operator} (${placeholders.join()})` : '';
-  const sourceSql = Array.isArray(sql)
-    ? buildPageSql(
-        sql.map((select) => `(SELECT * ${buildPageSql(select, cursorSql)})`).join(' UNION ALL '),
-      )
-    : buildPageSql(sql, cursorSql);
-  const keysSql = columns.map((column) => `${column}::text`).join();
-  const pageSql = `SELECT page.*, json_build_array(${keysSql})::text AS "cursorJson" ${sourceSql}`;
+  const buildRowsSql = (selectSql: string, limitSql = rowCountSql) =>
+    `SELECT * FROM (${selectSql}) page WHERE ${cursorSql} ORDER BY ${orderSql} LIMIT ${limitSql}`;
+  const selectSql = typeof sql === 'string' ? sql : sql({ rowCountSql, cursorSql, buildRowsSql });
+  const cursorJsonSql = `to_json(ARRAY[${columns.map((column) => `${column}::text COLLATE "C"`).join()}])::text`;
 
   const rows = await queryRows<Row & { cursorJson?: string }>(
     database,
-    // A generic plan needs the limit as a literal, so only one page size is prepared.
-    isPrepared && limit === DEFAULT_PAGE_SIZE ? prepareStatement(pageSql) : pageSql,
-    [...values, ...keys],
+    `SELECT *, ${cursorJsonSql} AS "cursorJson" FROM (${buildRowsSql(selectSql)}) page`,
+    pageValues,
   ).catch((error: unknown) => {
     // PostgreSQL rejects a cursor key that does not fit its column's type.
     throw cursor && isDataException(error) ? new ValidationError({ cursor: 'invalid' }) : error;

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '../clock.js';
 import type { Queryable } from '../database/pool.js';
-import { prepareStatement, queryOptionalRow } from '../database/query.js';
+import { queryOptionalRow } from '../database/query.js';
 
 /** A session expires after this long without use. */
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
@@ -36,9 +36,9 @@ export async function findViewerByToken(
 ): Promise<Viewer | null> {
   const row = await queryOptionalRow<Viewer & { expiresAt: string }>(
     database,
-    prepareStatement(`SELECT u.id, u.role, u.banned, s.id AS "sessionId", s.expires_at AS "expiresAt"
+    `SELECT u.id, u.role, u.banned, s.id AS "sessionId", s.expires_at AS "expiresAt"
      FROM sessions s JOIN users u ON u.id = s.user_id
-     WHERE s.token_hash = $1 AND s.expires_at > $2 AND u.deleted_at IS NULL`),
+     WHERE s.token_hash = $1 AND s.expires_at > $2 AND u.deleted_at IS NULL`,
     [hashToken(token), now],
   );
   if (!row) return null;

@@ -53,7 +53,6 @@ export async function listConversations(context: Context, userId: string, query:
       values: [userId],
       orderBy: ['lastMessageAt', 'id'],
       direction: 'DESC',
-      isPrepared: true,
     },
     query,
   );

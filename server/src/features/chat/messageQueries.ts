@@ -71,7 +71,6 @@ export async function listMessages(
       values: [userId, conversationId],
       orderBy: ['sequence'],
       direction: 'DESC',
-      isPrepared: true,
     },
     query,
   );

@@ -22,19 +22,20 @@ const listMyPosts = defineRoute({
     const { database, clock, viewer, query } = context;
     const types: string[] = query.targetType ? [query.targetType] : postTypeSchema.options;
     const contentTypes = listContentTypes(context).filter(({ type }) => types.includes(type));
+    const selectsSql = contentTypes.map((contentType) =>
+      buildSummariesSql(
+        [contentType],
+        () => 'content."authorId"::uuid = $1 AND content."isVisible"',
+      ),
+    );
     const page = await queryPage<SummaryRow>(
       database,
       {
-        sql: contentTypes.map((contentType) =>
-          buildSummariesSql(
-            [contentType],
-            () => 'content."authorId"::uuid = $1 AND content."isVisible"',
-          ),
-        ),
+        // Each type reads one page from its own index, and the page merges them.
+        sql: (order) => selectsSql.map((sql) => `(${order.buildRowsSql(sql)})`).join(' UNION ALL '),
         values: [viewer.id, clock.now()],
         orderBy: ['createdAt', 'targetId'],
         direction: 'DESC',
-        isPrepared: true,
       },
       query,
     );

@@ -37,7 +37,6 @@ export async function listReplies(
       values: [viewer?.id, threadId],
       orderBy: ['createdAt', 'id'],
       direction: 'ASC',
-      isPrepared: true,
     },
     query,
   );

@@ -1,11 +1,12 @@
 import type { Config } from '../../config.js';
 import type { ViewerContext } from '../../context.js';
-import { buildOptionalFilterSql } from '../../database/optionalFilter.js';
+import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
-import { prepareStatement, queryOptionalRow } from '../../database/query.js';
+import { queryOptionalRow } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
+import { buildFilteredListSql } from '../../http/filteredList.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
-import { buildScannedMatchSql, isFrequentTerm } from '../../text/frequentTerms.js';
+import { buildSearchFilter } from '../../text/searchFilter.js';
 import { buildSearchQuery, buildSearchVector } from '../../text/textSearch.js';
 import { buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
 import { attachMedia, buildMediaIdsSql } from '../media/attachments.js';
@@ -21,15 +22,12 @@ interface ThreadRow extends Omit<Thread, 'author' | 'imageUrls' | 'thumbnailUrls
 
 type ThreadValues = ThreadInput & Pick<Thread, 'id' | 'authorId'>;
 
-const VISIBLE_THREADS_SQL = `
-  SELECT t.id, t.author_id AS "authorId", t.topic, t.title, t.body, t.reply_count AS "replyCount",
+const THREAD_COLUMNS_SQL = `t.id, t.author_id AS "authorId", t.topic, t.title, t.body, t.reply_count AS "replyCount",
     t.created_at AS "createdAt", t.edited_at AS "editedAt", t.last_activity_at AS "lastActivityAt",
     ${buildStatusSql('t')} AS status,
     ${buildAuthorSql('t.author_id')} AS author,
     ${buildMediaIdsSql('t.id')} AS "mediaIds",
-    ${buildIsSavedSql('t.id')} AS "isSaved"
-  FROM threads t
-  WHERE ${buildVisibilitySql('t')}`;
+    ${buildIsSavedSql('t.id')} AS "isSaved"`;
 
 function toThread(config: Config, { author, mediaIds, ...row }: ThreadRow): Thread {
   return {
@@ -41,25 +39,20 @@ function toThread(config: Config, { author, mediaIds, ...row }: ThreadRow): Thre
 }
 
 export async function listThreads({ database, config, viewer }: ViewerContext, query: ThreadQuery) {
-  const searchQuery = buildSearchQuery(query.q);
-  const topicSql = buildOptionalFilterSql(query.topic, '$2::text', 'topic = $2');
-  const sampleSql = `SELECT search_vector FROM threads WHERE ${topicSql} ORDER BY last_activity_at DESC`;
-  const isRareTerm =
-    searchQuery !== null &&
-    !(await isFrequentTerm(database, searchQuery, { sampleSql, scope: query.topic }));
-  const matchSql = isRareTerm
-    ? `t.id = ANY (ARRAY(SELECT id FROM threads WHERE search_vector @@ $3 AND ${topicSql}))`
-    : buildOptionalFilterSql(
-        searchQuery,
-        '$3::tsquery',
-        buildScannedMatchSql('t.search_vector', '$3'),
-      );
+  const values: unknown[] = [viewer?.id];
+  const list = {
+    table: 'threads',
+    alias: 't',
+    columnsSql: THREAD_COLUMNS_SQL,
+    keysSql: 't.id, t.last_activity_at AS "lastActivityAt"',
+    scopeSql: `${buildVisibilitySql('t')} AND ${buildFiltersSql(values, { 't.topic =': query.topic })}`,
+    filters: [buildSearchFilter(values, buildSearchQuery(query.q), { table: 'threads' })],
+  };
   const page = await queryPage<ThreadRow>(
     database,
     {
-      sql: `${VISIBLE_THREADS_SQL} AND ${topicSql} AND ${matchSql}`,
-      isPrepared: !isRareTerm,
-      values: [viewer?.id, query.topic, searchQuery],
+      sql: (order) => buildFilteredListSql(list, order),
+      values,
       orderBy: ['lastActivityAt', 'id'],
       direction: 'DESC',
     },
@@ -71,7 +64,7 @@ export async function listThreads({ database, config, viewer }: ViewerContext, q
 export async function getThread({ database, config, viewer }: ViewerContext, id: string) {
   const row = await queryOptionalRow<ThreadRow>(
     database,
-    prepareStatement(`${VISIBLE_THREADS_SQL} AND t.id = $2`),
+    `SELECT ${THREAD_COLUMNS_SQL} FROM threads t WHERE ${buildVisibilitySql('t')} AND t.id = $2`,
     [viewer?.id, id],
   );
   return toThread(config, requireFound(row, 'thread'));

@@ -1,14 +1,23 @@
 import type { ViewerContext } from '../../context.js';
+import { addParameter, buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
+import { buildFilteredListSql } from '../../http/filteredList.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
+import { buildSearchFilter } from '../../text/searchFilter.js';
 import { buildSearchQuery, buildSearchVector } from '../../text/textSearch.js';
 import { buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
 import { buildIsSavedSql } from '../saved/queries.js';
 import { buildAuthorSql, toAuthor, type AuthorRow } from '../users/author.js';
 import { parseContact } from './contact.js';
-import type { Job, JobInput, JobQuery, JobSummary } from './schemas.js';
+import {
+  MAX_HOURLY_WAGE_JPY,
+  type Job,
+  type JobInput,
+  type JobQuery,
+  type JobSummary,
+} from './schemas.js';
 import { addRegion, buildVacancySql, getPrefecture, type VacancyStatus } from './vacancy.js';
 
 interface JobRow extends Omit<Job, 'region' | 'contactLink' | 'author'> {
@@ -24,9 +33,6 @@ const SUMMARY_COLUMNS_SQL = `j.id, j.kind, j.title, j.employer, j.prefecture,
   j.hourly_wage_jpy AS "hourlyWageJpy", j.monthly_salary_jpy AS "monthlySalaryJpy",
   j.author_id AS "postedBy", j.expires_at AS "expiresAt", j.created_at AS "createdAt",
   ${JOB_STATUS_SQL} AS status`;
-
-/** With the kind filter as `$4`, this is the expression of that kind's search index. */
-const SEARCH_VECTOR_SQL = 'CASE WHEN $4::text IS NULL OR j.kind = $4 THEN j.search_vector END';
 
 /** In the order of `toJobValues`. */
 const INPUT_COLUMNS_SQL = `kind, title, employer, prefecture, workplace, description,
@@ -58,27 +64,42 @@ function toJobValues(job: JobInput) {
   ];
 }
 
+/** Each kind has its own search index. */
+function buildJobSearchFilter(values: unknown[], { q, kind }: JobQuery) {
+  const indexedVectorSql = kind && `CASE WHEN kind = '${kind}' THEN search_vector END`;
+  return buildSearchFilter(values, buildSearchQuery(q), { table: 'jobs', indexedVectorSql });
+}
+
+function buildWageFilter(values: unknown[], { minHourlyWageJpy }: JobQuery, filtersSql: string) {
+  if (minHourlyWageJpy === undefined) return undefined;
+  const sql = `j.hourly_wage_jpy >= ${addParameter(values, minHourlyWageJpy)}`;
+  // The planner expects few rows, and so reads the index, only for a range with two bounds.
+  return {
+    sql,
+    indexSql: `${sql} AND j.hourly_wage_jpy <= ${MAX_HOURLY_WAGE_JPY} AND ${filtersSql}`,
+  };
+}
+
 export async function listJobs({ database, clock, viewer }: ViewerContext, query: JobQuery) {
+  const values: unknown[] = [viewer?.id, clock.now()];
+  const filtersSql = `${vacancySql.buildStatusFilter(query.status)} AND ${buildFiltersSql(values, {
+    'j.kind =': query.kind,
+    'j.prefecture =': query.prefecture,
+    'j.employment_type =': query.employmentType,
+  })}`;
+  const list = {
+    table: 'jobs',
+    alias: 'j',
+    columnsSql: SUMMARY_COLUMNS_SQL,
+    keysSql: 'j.id, j.created_at AS "createdAt"',
+    scopeSql: `${buildVisibilitySql('j')} AND ${filtersSql}`,
+    filters: [buildJobSearchFilter(values, query), buildWageFilter(values, query, filtersSql)],
+  };
   const page = await queryPage<Omit<JobSummary, 'region'>>(
     database,
     {
-      sql: `SELECT ${SUMMARY_COLUMNS_SQL} FROM jobs j
-            WHERE ${buildVisibilitySql('j')} AND ${vacancySql.buildStatusFilter('$3')}
-              AND ($4::text IS NULL OR j.kind = $4)
-              AND ($5::text IS NULL OR j.prefecture = $5)
-              AND ($6::text IS NULL OR j.employment_type = $6)
-              AND ($7::integer IS NULL OR j.hourly_wage_jpy >= $7)
-              AND ($8::tsquery IS NULL OR ${SEARCH_VECTOR_SQL} @@ $8)`,
-      values: [
-        viewer?.id,
-        clock.now(),
-        query.status,
-        query.kind,
-        query.prefecture,
-        query.employmentType,
-        query.minHourlyWageJpy,
-        buildSearchQuery(query.q),
-      ],
+      sql: (order) => buildFilteredListSql(list, order),
+      values,
       orderBy: ['createdAt', 'id'],
       direction: 'DESC',
     },

@@ -16,6 +16,8 @@ import {
 
 const jobKindSchema = z.enum(['japanese', 'baito']).meta({ id: 'JobKind' });
 
+export const MAX_HOURLY_WAGE_JPY = 100_000;
+
 export const employmentTypeSchema = z
   .enum(['full_time', 'contract', 'dispatch', 'part_time', 'internship'])
   .meta({ id: 'EmploymentType' });
@@ -80,7 +82,7 @@ export const jobInputSchema = z
     description: createTextSchema({ min: 10, max: 3000 }),
     employmentType: employmentTypeSchema,
     japaneseLevel: japaneseLevelSchema.nullish(),
-    hourlyWageJpy: z.int().min(100).max(100_000).nullish(),
+    hourlyWageJpy: z.int().min(100).max(MAX_HOURLY_WAGE_JPY).nullish(),
     monthlySalaryJpy: monthlySalarySchema.nullish(),
     contact: createLineSchema({ min: 1, max: 300 }).refine(parseContact, 'invalid_contact'),
     expiresAt: lastDaySchema,

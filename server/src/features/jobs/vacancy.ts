@@ -31,9 +31,10 @@ export function buildVacancySql(alias: string, country: Country) {
     today,
     isOpen,
     status: `CASE WHEN ${isOpen} THEN 'open' ELSE 'closed' END`,
-    /** `parameter` is the placeholder of a `VacancyStatus`, or of null for no filter. */
-    buildStatusFilter: (parameter: string) =>
-      `CASE ${parameter}::text WHEN 'open' THEN ${isOpen} WHEN 'closed' THEN NOT ${isOpen} ELSE true END`,
+    /** The condition for a list's `status` filter. */
+    buildStatusFilter(status: VacancyStatus | undefined) {
+      return status ? `${alias}.open_through ${status === 'open' ? '>=' : '<'} ${today}` : 'true';
+    },
   };
 }
 

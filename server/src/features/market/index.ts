@@ -23,7 +23,7 @@ const listingContentType: ContentType = {
     SELECT l.id, l.author_id AS "authorId", l.title, l.description AS body,
       ${LISTING_STATUS_SQL} AS status, l.created_at AS "createdAt",
       ${buildVisibilitySql('l')} AS "isVisible"
-    FROM ${LISTINGS_SQL}`,
+    FROM ${LISTINGS_SQL} l`,
 };
 
 export const marketFeature: Feature = {

@@ -1,11 +1,12 @@
 import type { Config } from '../../config.js';
 import type { ViewerContext } from '../../context.js';
-import { buildOptionalFilterSql } from '../../database/optionalFilter.js';
+import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
+import { buildFilteredListSql } from '../../http/filteredList.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
-import { buildScannedMatchSql, isFrequentTerm } from '../../text/frequentTerms.js';
+import { buildSearchFilter } from '../../text/searchFilter.js';
 import { buildSearchQuery } from '../../text/textSearch.js';
 import { findCity } from '../cities/cityList.js';
 import { buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
@@ -29,12 +30,12 @@ interface ListingRow extends SummaryRow, Pick<Listing, 'description' | 'editedAt
 
 type ListingValues = ListingInput & Pick<Listing, 'id' | 'sellerId'>;
 
-/** For `FROM`, as `l`. Every read uses it, so that a hidden shop hides its items everywhere. */
+/** For `FROM`, with the alias `l`. Every read uses it, so that a hidden shop hides its items everywhere. */
 export const LISTINGS_SQL = `(
   SELECT id, author_id, shop_id, kind, title, description, city_id, price_jpy, price_vnd, status,
     search_vector, created_at, edited_at, hidden OR shop_hidden AS hidden
   FROM listings
-) l`;
+)`;
 
 export const LISTING_STATUS_SQL = buildStatusSql('l', 'l.status');
 
@@ -44,45 +45,48 @@ const SUMMARY_COLUMNS_SQL = `l.id, l.kind, l.shop_id AS "shopId", l.author_id AS
   l.created_at AS "createdAt", ${LISTING_STATUS_SQL} AS status,
   ${buildMediaIdsSql('l.id')} AS "mediaIds"`;
 
-function toListingSummary(config: Config, { cityId, mediaIds, ...row }: SummaryRow) {
+function toListingSummary(config: Config, row: SummaryRow): ListingSummary {
   return {
-    ...row,
-    city: findCity(cityId),
-    photoUrls: mediaIds.map((id) => buildMediaUrl(config, id)),
-    thumbnailUrl: buildThumbnailUrl(config, mediaIds[0]),
+    id: row.id,
+    kind: row.kind,
+    shopId: row.shopId,
+    sellerId: row.sellerId,
+    title: row.title,
+    priceJpy: row.priceJpy,
+    priceVnd: row.priceVnd,
+    createdAt: row.createdAt,
+    status: row.status,
+    city: findCity(row.cityId),
+    photoUrls: row.mediaIds.map((id) => buildMediaUrl(config, id)),
+    thumbnailUrl: buildThumbnailUrl(config, row.mediaIds[0]),
   };
 }
 
 export async function listListings(context: ViewerContext, query: ListingQuery) {
   const { database, config, viewer } = context;
-  const { kind, status, shopId, cityId, q } = query;
-  const searchQuery = buildSearchQuery(q);
-  const values = [viewer?.id, kind, status, shopId, cityId, searchQuery];
-  const priceFilter = await buildPriceFilter(database, query, values.length + 1);
-  const kindSql = buildOptionalFilterSql(kind, '$2::text', 'kind = $2');
-  const sampleSql = `SELECT search_vector FROM listings WHERE ${kindSql} ORDER BY created_at DESC`;
-  // With a price range, the best plan depends on the values.
-  const isScanInListOrder =
-    priceFilter.values.length === 0 &&
-    (searchQuery === null ||
-      (!cityId &&
-        !shopId &&
-        (await isFrequentTerm(database, searchQuery, { sampleSql, scope: kind }))));
-  const matchSql = isScanInListOrder
-    ? buildScannedMatchSql('l.search_vector', '$6')
-    : 'l.search_vector @@ $6';
+  const values: unknown[] = [viewer?.id];
+  const filtersSql = buildFiltersSql(values, {
+    'l.kind =': query.kind,
+    'l.status =': query.status,
+    'l.shop_id =': query.shopId,
+    'l.city_id =': query.cityId,
+  });
+  const list = {
+    table: LISTINGS_SQL,
+    alias: 'l',
+    columnsSql: SUMMARY_COLUMNS_SQL,
+    keysSql: 'l.id, l.created_at AS "createdAt"',
+    scopeSql: `${buildVisibilitySql('l')} AND l.status <> 'closed' AND ${filtersSql}`,
+    filters: [
+      buildSearchFilter(values, buildSearchQuery(query.q), { table: 'listings' }),
+      buildPriceFilter(values, query, filtersSql),
+    ],
+  };
   const page = await queryPage<SummaryRow>(
     database,
     {
-      sql: `SELECT ${SUMMARY_COLUMNS_SQL} FROM ${LISTINGS_SQL}
-            WHERE ${buildVisibilitySql('l')} AND ${priceFilter.sql}
-              AND ${kindSql}
-              AND ${status ? 'l.status = $3' : "$3::text IS NULL AND l.status <> 'closed'"}
-              AND ${buildOptionalFilterSql(shopId, '$4::uuid', 'l.shop_id = $4')}
-              AND ${buildOptionalFilterSql(cityId, '$5::text', 'l.city_id = $5')}
-              AND ${buildOptionalFilterSql(searchQuery, '$6::tsquery', matchSql)}`,
-      isPrepared: isScanInListOrder,
-      values: [...values, ...priceFilter.values],
+      sql: (order) => buildFilteredListSql(list, order),
+      values,
       orderBy: ['createdAt', 'id'],
       direction: 'DESC',
     },
@@ -96,7 +100,7 @@ export async function getListing(context: ViewerContext, id: string): Promise<Li
     context.database,
     `SELECT ${SUMMARY_COLUMNS_SQL}, l.description, l.edited_at AS "editedAt",
        ${buildAuthorSql('l.author_id')} AS seller, ${buildIsSavedSql('l.id')} AS "isSaved"
-     FROM ${LISTINGS_SQL} WHERE ${buildVisibilitySql('l')} AND l.id = $2`,
+     FROM ${LISTINGS_SQL} l WHERE ${buildVisibilitySql('l')} AND l.id = $2`,
     [context.viewer?.id, id],
   );
   const { description, editedAt, seller, isSaved, ...summary } = requireFound(row, 'listing');

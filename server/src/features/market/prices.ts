@@ -1,5 +1,5 @@
-import type { Queryable } from '../../database/pool.js';
-import { prepareStatement, queryOptionalRow } from '../../database/query.js';
+import { addParameter } from '../../database/parameters.js';
+import type { SelectiveFilter } from '../../http/filteredList.js';
 import { MAX_PRICE_VND, type ListingInput, type ListingQuery } from './schemas.js';
 
 type PriceQuery = Pick<ListingQuery, 'currency' | 'minPrice' | 'maxPrice'>;
@@ -13,42 +13,35 @@ export function normalizePrices({ priceJpy, priceVnd }: Prices): Prices {
   return { priceJpy: priceJpy || null, priceVnd: priceVnd || null };
 }
 
-async function findDongPerYen(database: Queryable): Promise<number | undefined> {
-  const quote = await queryOptionalRow<{ rate: number }>(
-    database,
-    prepareStatement(
-      "SELECT buy_vnd::float8 AS rate FROM rate_quotes WHERE code = 'JPY' ORDER BY at DESC LIMIT 1",
-    ),
-  );
-  return quote?.rate;
-}
-
-/** The range in the other currency. Without a rate, only 0 has a known equivalent. */
-function convertRange({ currency, minPrice = 0, maxPrice }: PriceQuery, dongPerYen?: number) {
-  const isUnbounded = maxPrice === undefined;
-  if (!dongPerYen) return [minPrice, isUnbounded && minPrice === 0 ? MAX_PRICE_VND : 0];
-  const convertAmount = (amount: number) =>
-    Math.min(currency === 'JPY' ? amount * dongPerYen : amount / dongPerYen, MAX_PRICE_VND + 1);
-  return [
-    Math.ceil(convertAmount(minPrice)),
-    isUnbounded ? MAX_PRICE_VND : Math.floor(convertAmount(maxPrice)),
-  ];
+/** An SQL expression for `amountSql` in the other currency, at the newest rate; null without one. */
+function buildConversionSql(amountSql: string, currency: PriceQuery['currency']): string {
+  return `(
+    SELECT least(${amountSql} ${currency === 'JPY' ? '*' : '/'} buy_vnd, ${MAX_PRICE_VND + 1})
+    FROM rate_quotes WHERE code = 'JPY' ORDER BY at DESC LIMIT 1
+  )`;
 }
 
 /**
- * The price filter as an SQL condition on the alias `l`, with its values, which are numbered from
- * `firstIndex`. The price stated in `query.currency` decides; without one, the converted price does.
+ * The price filter on the alias `l`; it appends its bounds to `values`. The price stated in
+ * `currency` decides; without one, the converted price does. Without a rate, only 0 has a known
+ * equivalent. The price indexes also serve the conditions in `filtersSql`.
  */
-export async function buildPriceFilter(database: Queryable, query: PriceQuery, firstIndex: number) {
-  const { currency, minPrice, maxPrice } = query;
-  if (minPrice === undefined && maxPrice === undefined) return { sql: 'true', values: [] };
+export function buildPriceFilter(
+  values: unknown[],
+  { currency, minPrice = 0, maxPrice }: PriceQuery,
+  filtersSql: string,
+): SelectiveFilter | undefined {
+  if (minPrice === 0 && maxPrice === undefined) return undefined;
 
   const [column, otherColumn] = PRICE_COLUMNS[currency];
-  const buildRangeSql = (index: number) => `BETWEEN $${index}::bigint AND $${index + 1}::bigint`;
-  const otherRange = convertRange(query, await findDongPerYen(database));
-  return {
-    sql: `(l.${column} ${buildRangeSql(firstIndex)}
-           OR (l.${column} IS NULL AND l.${otherColumn} ${buildRangeSql(firstIndex + 2)}))`,
-    values: [minPrice ?? 0, maxPrice ?? MAX_PRICE_VND, ...otherRange],
-  };
+  const minSql = `${addParameter(values, minPrice)}::bigint`;
+  const maxSql = `${addParameter(values, maxPrice ?? MAX_PRICE_VND)}::bigint`;
+  // A subquery is evaluated once, not for each row.
+  const otherMinSql = `(SELECT coalesce(ceil(${buildConversionSql(minSql, currency)})::bigint, ${minSql}))`;
+  const otherMaxSql = `(SELECT coalesce(floor(${buildConversionSql(maxSql, currency)})::bigint, 0))`;
+  const sql = `(
+    l.${column} BETWEEN ${minSql} AND ${maxSql}
+    OR l.${column} IS NULL AND l.${otherColumn} BETWEEN ${otherMinSql} AND ${otherMaxSql}
+  )`;
+  return { sql, indexSql: `${sql} AND ${filtersSql}` };
 }

@@ -1,9 +1,12 @@
 import type { Config } from '../../config.js';
 import type { ViewerContext } from '../../context.js';
+import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow } from '../../database/query.js';
 import { ApiError, requireFound } from '../../http/errors.js';
+import { buildFilteredListSql } from '../../http/filteredList.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
+import { buildSearchFilter } from '../../text/searchFilter.js';
 import { buildSearchQuery } from '../../text/textSearch.js';
 import { findCity } from '../cities/cityList.js';
 import { buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
@@ -33,15 +36,24 @@ function toShopSummary(config: Config, { cityId, ...row }: SummaryRow): ShopSumm
 }
 
 export async function listShops({ database, config, viewer }: ViewerContext, query: ShopQuery) {
+  const values: unknown[] = [viewer?.id];
+  const filtersSql = buildFiltersSql(values, {
+    's.author_id =': query.ownerId,
+    's.city_id =': query.cityId,
+  });
+  const list = {
+    table: 'shops',
+    alias: 's',
+    columnsSql: SUMMARY_COLUMNS_SQL,
+    keysSql: 's.id, s.created_at AS "createdAt"',
+    scopeSql: `${buildVisibilitySql('s')} AND NOT s.closed AND ${filtersSql}`,
+    filters: [buildSearchFilter(values, buildSearchQuery(query.q), { table: 'shops' })],
+  };
   const page = await queryPage<SummaryRow>(
     database,
     {
-      sql: `SELECT ${SUMMARY_COLUMNS_SQL} FROM shops s
-            WHERE ${buildVisibilitySql('s')} AND NOT s.closed
-              AND ($2::uuid IS NULL OR s.author_id = $2)
-              AND ($3::text IS NULL OR s.city_id = $3)
-              AND ($4::tsquery IS NULL OR s.search_vector @@ $4)`,
-      values: [viewer?.id, query.ownerId, query.cityId, buildSearchQuery(query.q)],
+      sql: (order) => buildFilteredListSql(list, order),
+      values,
       orderBy: ['createdAt', 'id'],
       direction: 'DESC',
     },

@@ -41,7 +41,6 @@ export async function listModerationActions(context: MemberContext, query: PageQ
       values: [context.viewer.id, context.clock.now()],
       orderBy: ['createdAt', 'id'],
       direction: 'DESC',
-      isPrepared: true,
     },
     query,
   );

@@ -63,7 +63,6 @@ export async function listReportedItems(context: MemberContext, query: PageQuery
       values: [context.viewer.id, context.clock.now()],
       orderBy: ['firstReportedAt', 'reportedId'],
       direction: 'ASC',
-      isPrepared: true,
     },
     query,
   );

@@ -1,4 +1,5 @@
 import type { Context, ViewerContext } from '../../context.js';
+import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
@@ -22,11 +23,13 @@ export const articleContentType: ContentType = {
 };
 
 export async function listArticles({ database, config }: Context, query: ArticleQuery) {
+  const values: unknown[] = [];
+  const filtersSql = buildFiltersSql(values, { 'a.category =': query.category });
   const page = await queryPage<CoverRow<ArticleSummary>>(
     database,
     {
-      sql: `SELECT ${SUMMARY_COLUMNS_SQL} FROM articles a WHERE $1::text IS NULL OR a.category = $1`,
-      values: [query.category],
+      sql: `SELECT ${SUMMARY_COLUMNS_SQL} FROM articles a WHERE ${filtersSql}`,
+      values,
       orderBy: ['publishedAt', 'id'],
       direction: 'DESC',
     },

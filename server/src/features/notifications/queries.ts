@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { prepareStatement, queryRow } from '../../database/query.js';
+import { queryRow } from '../../database/query.js';
 import { mapPage, queryPage, type PageQuery } from '../../http/pagination.js';
 import { buildTargetSummarySql, toContentSummary, type SummaryRow } from '../content/summaries.js';
 import { buildAuthorSql, toAuthor, type AuthorRow } from '../users/author.js';
@@ -33,7 +33,6 @@ export async function listNotifications(context: MemberContext, query: PageQuery
       values: [context.viewer.id, context.clock.now()],
       orderBy: ['createdAt', 'id'],
       direction: 'DESC',
-      isPrepared: true,
     },
     query,
   );
@@ -48,7 +47,7 @@ export async function listNotifications(context: MemberContext, query: PageQuery
 export function countUnreadNotifications(context: MemberContext) {
   return queryRow<{ count: number }>(
     context.database,
-    prepareStatement(`SELECT count(*)::integer FROM ${buildInboxSql(context)} AND NOT n.is_read`),
+    `SELECT count(*)::integer FROM ${buildInboxSql(context)} AND NOT n.is_read`,
     [context.viewer.id, context.clock.now()],
   );
 }

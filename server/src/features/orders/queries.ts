@@ -1,8 +1,11 @@
 import type { Context, ViewerContext } from '../../context.js';
+import { addParameter, buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow, queryRows } from '../../database/query.js';
 import { requireFound, ValidationError } from '../../http/errors.js';
+import { buildFilteredListSql } from '../../http/filteredList.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
+import { buildSearchFilter } from '../../text/searchFilter.js';
 import { buildSearchQuery, buildSearchVector } from '../../text/textSearch.js';
 import type { ContentType } from '../content/contentType.js';
 import { addRegion, buildVacancySql, getPrefecture, type VacancyStatus } from '../jobs/vacancy.js';
@@ -26,8 +29,7 @@ export const orderContentType: ContentType = {
     FROM labour_orders o`,
 };
 
-const ORDERS_SQL = `
-  SELECT o.id, o.field, o.prefecture, o.openings, o.salary_jpy AS "salaryJpy", o.deadline,
+const ORDER_COLUMNS_SQL = `o.id, o.field, o.prefecture, o.openings, o.salary_jpy AS "salaryJpy", o.deadline,
     o.requirements, o.contract_months AS "contractMonths", o.total_fee_vnd AS "totalFeeVnd",
     o.created_at AS "createdAt", ${vacancySql.status} AS status,
     ${buildIsSavedSql('o.id')} AS "isSaved",
@@ -36,8 +38,7 @@ const ORDERS_SQL = `
         'id', p.id, 'name', p.name, 'ratingAvg', p.rating_avg, 'ratingCount', p.rating_count
       )
       FROM places p WHERE p.id = o.place_id
-    ) AS company
-  FROM labour_orders o`;
+    ) AS company`;
 
 /** In the order of `toOrderValues`. */
 const INPUT_COLUMNS_SQL = `field, prefecture, openings, salary_jpy, deadline, requirements,
@@ -59,29 +60,40 @@ function toOrderValues(order: OrderInput) {
   ];
 }
 
+function buildScopeSql(values: unknown[], query: OrderQuery): string {
+  const conditions = [
+    vacancySql.buildStatusFilter(query.status),
+    buildFiltersSql(values, {
+      'o.prefecture =': query.prefecture,
+      'o.salary_jpy >=': query.minSalaryJpy,
+      'o.place_id =': query.placeId,
+    }),
+  ];
+  // Implied by the status, and lets the index scan start after the expired orders.
+  if (query.status === 'open') conditions.push(`o.deadline >= ${vacancySql.today}`);
+  if (query.field !== undefined) {
+    conditions.push(
+      `o.field_key = lower(${addParameter(values, query.field)} COLLATE "vi-x-icu") COLLATE "C"`,
+    );
+  }
+  return conditions.join(' AND ');
+}
+
 export async function listOrders({ database, clock, viewer }: ViewerContext, query: OrderQuery) {
+  const values: unknown[] = [viewer?.id, clock.now()];
+  const list = {
+    table: 'labour_orders',
+    alias: 'o',
+    columnsSql: ORDER_COLUMNS_SQL,
+    keysSql: 'o.id, o.deadline',
+    scopeSql: buildScopeSql(values, query),
+    filters: [buildSearchFilter(values, buildSearchQuery(query.q), { table: 'labour_orders' })],
+  };
   const page = await queryPage<OrderRow>(
     database,
     {
-      sql: `${ORDERS_SQL}
-            WHERE ${vacancySql.buildStatusFilter('$3')}
-              -- Implied by the status, and lets the index scan start after the expired orders.
-              AND ($3 IS DISTINCT FROM 'open' OR o.deadline >= ${vacancySql.today})
-              AND ($4::text IS NULL OR lower(o.field) = lower($4 COLLATE "vi-x-icu"))
-              AND ($5::text IS NULL OR o.prefecture = $5)
-              AND ($6::integer IS NULL OR o.salary_jpy >= $6)
-              AND ($7::uuid IS NULL OR o.place_id = $7)
-              AND ($8::tsquery IS NULL OR o.search_vector @@ $8)`,
-      values: [
-        viewer?.id,
-        clock.now(),
-        query.status,
-        query.field,
-        query.prefecture,
-        query.minSalaryJpy,
-        query.placeId,
-        buildSearchQuery(query.q),
-      ],
+      sql: (order) => buildFilteredListSql(list, order),
+      values,
       orderBy: ['deadline', 'id'],
       direction: query.status === 'open' ? 'ASC' : 'DESC',
     },
@@ -96,7 +108,7 @@ export async function listOpenOrderFields({ database, clock }: Context): Promise
     database,
     `SELECT field FROM (
        SELECT max(o.field) AS field FROM labour_orders o WHERE ${vacancySql.isOpen}
-       GROUP BY lower(o.field) ORDER BY count(*) DESC, field LIMIT $1
+       GROUP BY o.field_key ORDER BY count(*) DESC, field LIMIT $1
      ) frequent_fields ORDER BY field`,
     [MAX_FIELD_COUNT, clock.now()],
   );
@@ -104,11 +116,11 @@ export async function listOpenOrderFields({ database, clock }: Context): Promise
 }
 
 export async function getOrder({ database, clock, viewer }: ViewerContext, id: string) {
-  const row = await queryOptionalRow<OrderRow>(database, `${ORDERS_SQL} WHERE o.id = $3`, [
-    viewer?.id,
-    clock.now(),
-    id,
-  ]);
+  const row = await queryOptionalRow<OrderRow>(
+    database,
+    `SELECT ${ORDER_COLUMNS_SQL} FROM labour_orders o WHERE o.id = $3`,
+    [viewer?.id, clock.now(), id],
+  );
   return addRegion(requireFound(row, 'order'));
 }
 

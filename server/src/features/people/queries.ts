@@ -1,4 +1,5 @@
 import type { MemberContext } from '../../context.js';
+import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
 import { findCity } from '../cities/cityList.js';
@@ -15,26 +16,32 @@ interface PersonRow {
   sortDistance: number;
 }
 
+const KM_SQL = 'round(convert_chord_to_km(chord))';
+
 /**
  * Members without a distance come last. The order uses whole kilometres, since a client can decode
  * the cursor and an exact distance would disclose more than the response does.
  */
 export async function listPeople({ database, config, viewer }: MemberContext, query: PeopleQuery) {
+  const values: unknown[] = [viewer.id, query.lat, query.lng];
   const page = await queryPage<PersonRow>(
     database,
     {
-      sql: `SELECT u.id, u.display_name AS "displayName", u.city_id AS "cityId",
-              ${buildAuthorSql('u.id')} AS author,
-              km AS "distanceKm", coalesce(km, 'Infinity') AS "sortDistance"
-            FROM users u, round(convert_chord_to_km(
-              u.approx_unit_vector <-> to_unit_vector($2, $3)
-            )) km
-            WHERE u.discoverable AND NOT u.banned AND NOT u.hidden AND u.deleted_at IS NULL
-              AND u.id <> $1
-              AND ($4::text IS NULL OR u.city_id = $4)
-              AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = u.id)
-              AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = u.id AND blocked_id = $1)`,
-      values: [viewer.id, query.lat, query.lng, query.cityId],
+      sql: `SELECT id, "displayName", "cityId", ${buildAuthorSql('person.id')} AS author,
+              ${KM_SQL} AS "distanceKm", coalesce(${KM_SQL}, 'Infinity') AS "sortDistance"
+            FROM (
+              SELECT id, display_name AS "displayName", city_id AS "cityId",
+                approx_unit_vector <-> (SELECT to_unit_vector($2, $3)) AS chord
+              FROM users
+              WHERE discoverable AND NOT banned AND NOT hidden AND deleted_at IS NULL AND id <> $1
+                AND ${buildFiltersSql(values, { 'city_id =': query.cityId })}
+                AND id <> ALL (ARRAY(
+                  SELECT blocked_id FROM blocks WHERE blocker_id = $1
+                  UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = $1
+                ))
+              OFFSET 0
+            ) person`,
+      values,
       orderBy: ['sortDistance', 'displayName', 'id'],
       direction: 'ASC',
     },

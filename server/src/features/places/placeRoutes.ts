@@ -2,6 +2,7 @@ import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { defineEditorialRoutes } from '../moderation/editorialRoutes.js';
 import { placeContentType } from './contentTypes.js';
+import { queryPlaces } from './placeList.js';
 import * as queries from './placeQueries.js';
 import { placeInputSchema, placePageSchema, placeQuerySchema, placeSchema } from './schemas.js';
 
@@ -13,7 +14,7 @@ const listPlaces = defineRoute({
   access: 'public',
   query: placeQuerySchema,
   response: placePageSchema,
-  handler: ({ database, query }) => queries.listPlaces(database, query),
+  handler: ({ database, query }) => queryPlaces(database, query),
 });
 
 const getPlace = defineRoute({

@@ -24,7 +24,6 @@ export async function listSavedItems(
       values: [context.viewer.id, context.clock.now(), query.targetType],
       orderBy: ['savedAt', 'savedId'],
       direction: 'DESC',
-      isPrepared: true,
     },
     query,
   );

@@ -1,4 +1,5 @@
 import type { ViewerContext } from '../../context.js';
+import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
@@ -25,11 +26,12 @@ export const videoContentType: ContentType = {
 };
 
 export async function listVideos({ database, config, viewer }: ViewerContext, query: VideoQuery) {
+  const values: unknown[] = [viewer?.id];
   const page = await queryPage<CoverRow<Video>>(
     database,
     {
-      sql: `${VIDEOS_SQL} WHERE $2::text IS NULL OR v.level = $2`,
-      values: [viewer?.id, query.level],
+      sql: `${VIDEOS_SQL} WHERE ${buildFiltersSql(values, { 'v.level =': query.level })}`,
+      values,
       orderBy: ['publishedAt', 'id'],
       direction: 'DESC',
     },

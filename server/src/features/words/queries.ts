@@ -42,7 +42,6 @@ export function listSavedWords(database: Queryable, userId: string, page: PageQu
       values: [userId],
       orderBy: ['savedAt', 'id'],
       direction: 'DESC',
-      isPrepared: true,
     },
     page,
   );

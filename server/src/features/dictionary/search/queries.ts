@@ -1,4 +1,5 @@
 import type { Queryable } from '../../../database/pool.js';
+import { queryRows } from '../../../database/query.js';
 import type { EntrySummary } from '../schemas.js';
 import { MAX_RESULT_COUNT, type Lookup } from './lookup.js';
 import type { KeyKind, SearchKey } from './searchKeys.js';
@@ -65,9 +66,7 @@ export async function findBestHits(database: Queryable, lookups: Lookup[]): Prom
     score: lookup.score,
     max_count: lookup.limit,
   }));
-  // A named statement is planned once per connection.
-  const statement = { name: 'find_best_dictionary_hits', text: BEST_HITS_SQL };
-  const { rows } = await database.query<{ index: number; summary: EntrySummary }>(statement, [
+  const rows = await queryRows<{ index: number; summary: EntrySummary }>(database, BEST_HITS_SQL, [
     JSON.stringify(records),
   ]);
   return rows.flatMap(({ index, summary }) => {
@@ -78,15 +77,13 @@ export async function findBestHits(database: Queryable, lookups: Lookup[]): Prom
 
 /** Reads many whole keys in one index scan, at half the cost of a lookup for each. */
 export async function findKeyRows(database: Queryable, kind: KeyKind, keys: string[]) {
-  const statement = { name: 'find_dictionary_key_rows', text: KEY_ROWS_SQL };
-  const { rows } = await database.query<KeyRow>(statement, [kind, keys]);
+  const rows = await queryRows<KeyRow>(database, KEY_ROWS_SQL, [kind, keys]);
   const rowsByKey = new Map<string, KeyRow[]>();
   for (const row of rows) rowsByKey.set(row.key, [...(rowsByKey.get(row.key) ?? []), row]);
   return rowsByKey;
 }
 
 export async function findSummaries(database: Queryable, ids: string[]) {
-  const statement = { name: 'find_dictionary_summaries', text: SUMMARIES_SQL };
-  const { rows } = await database.query<{ summary: EntrySummary }>(statement, [ids]);
+  const rows = await queryRows<{ summary: EntrySummary }>(database, SUMMARIES_SQL, [ids]);
   return new Map(rows.map(({ summary }) => [summary.id, summary]));
 }

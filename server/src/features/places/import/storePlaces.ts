@@ -8,7 +8,7 @@ const BATCH_SIZE = 2000;
 /** A row this close to a moderator's place of the same name and category is that place. */
 const SAME_PLACE_KM = 0.2;
 
-interface ImportCounts {
+interface PlaceCounts {
   addedCount: number;
   updatedCount: number;
 }
@@ -54,20 +54,22 @@ export function storePlaces(
   database: Database,
   places: Map<string, PlaceInput>,
   { isPreview = false } = {},
-): Promise<ImportCounts> {
+): Promise<PlaceCounts> {
   return runTransaction(database, async (transaction) => {
     await stagePlaces(transaction, places);
     if (!isPreview) {
+      // Neighbours then share the table's pages, so a search by city or distance reads few of them.
       await transaction.query(
         `INSERT INTO places (import_key, ${INPUT_COLUMNS_SQL})
          SELECT import_key, ${INPUT_COLUMNS_SQL} FROM incoming WHERE action <> 'skip'
+         ORDER BY round(lat * 4), round(lng * 4), name
          ON CONFLICT (import_key) DO UPDATE
          SET (${INPUT_COLUMNS_SQL}) = (${qualifyColumns('excluded')})
          WHERE places.edited_at IS NULL`,
       );
       await transaction.query('ANALYZE places');
     }
-    return queryRow<ImportCounts>(
+    return queryRow<PlaceCounts>(
       transaction,
       `SELECT count(*) FILTER (WHERE action = 'add')::integer AS "addedCount",
          count(*) FILTER (WHERE action = 'update')::integer AS "updatedCount"
