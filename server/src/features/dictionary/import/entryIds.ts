@@ -83,7 +83,7 @@ export async function assignEntryIds(
   const previousEntries = await queryRows<PreviousEntry>(
     database,
     `SELECT id, content->'forms' AS forms, content->'senses' AS senses
-     FROM dictionary_entries WHERE id = ANY($1) ORDER BY is_retired`,
+     FROM dictionary_entries WHERE id IN (SELECT unnest($1::text[])) ORDER BY is_retired`,
     [[...usedIds].filter((id) => !entriesById.has(id))],
   );
   const inheritedIds = matchChangedEntries([...changedEntries.keys()], previousEntries);

@@ -61,13 +61,17 @@ export async function storeChangedEntries(
     else outdatedIds.push(id);
   }
 
-  await transaction.query('DELETE FROM dictionary_keys WHERE entry_id = ANY($1)', [outdatedIds]);
-  await transaction.query('DELETE FROM dictionary_entries WHERE id = ANY($1)', [
-    outdatedIds.filter((id) => entriesById.has(id)),
-  ]);
+  await transaction.query(
+    'DELETE FROM dictionary_keys WHERE entry_id IN (SELECT unnest($1::text[]))',
+    [outdatedIds],
+  );
+  await transaction.query(
+    'DELETE FROM dictionary_entries WHERE id IN (SELECT unnest($1::text[]))',
+    [outdatedIds.filter((id) => entriesById.has(id))],
+  );
   await transaction.query(
     `UPDATE dictionary_entries SET is_retired = true, jlpt = NULL, topics = '{}', checksum = NULL
-     WHERE id = ANY($1)`,
+     WHERE id IN (SELECT unnest($1::text[]))`,
     [outdatedIds.filter((id) => !entriesById.has(id))],
   );
   await copyRows(
