@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import type { Page } from '../api/pagination';
 import {
   useCachedQuery,
@@ -32,6 +32,30 @@ function selectFirstPages<Item>({ pages }: Pages<Item>): Pages<Item> {
   return { pages: pages.slice(0, MAX_STORED_PAGES) };
 }
 
+function useNextPage<Item>(result: InfiniteQueryResult<Item>): PagedQuery<Item>['nextPage'] {
+  const { currentData, error, isFetching, hasNextPage, isFetchNextPageError } = result;
+  const dataAtRequest = useRef<Pages<Item>>(undefined);
+
+  function loadNextPage() {
+    dataAtRequest.current = currentData;
+    result.fetchNextPage();
+  }
+
+  // RTK Query ignores the request during a refetch, and a list asks again only if its items change.
+  const repeatIgnoredRequest = useEffectEvent(() => {
+    if (error || !currentData || currentData !== dataAtRequest.current) return;
+    dataAtRequest.current = undefined;
+    result.fetchNextPage();
+  });
+  useEffect(() => {
+    if (!isFetching) repeatIgnoredRequest();
+  }, [isFetching]);
+
+  return hasNextPage && currentData
+    ? { hasFailed: isFetchNextPageError, load: loadNextPage }
+    : undefined;
+}
+
 /**
  * `useCachedQuery` for an infinite query: `data` holds the items of all loaded pages. A search,
  * whose `cacheKey` is null, keeps the previous items until its own arrive.
@@ -45,13 +69,6 @@ export function usePagedQuery<Item>(
   const previousData = isSearchPending && !query.error ? result.data : undefined;
   const data = query.data ?? previousData;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
-  const hasNextPage = result.hasNextPage && result.currentData !== undefined;
-  return {
-    ...query,
-    data: items,
-    isPreviousData: previousData !== undefined,
-    nextPage: hasNextPage
-      ? { hasFailed: result.isFetchNextPageError, load: () => void result.fetchNextPage() }
-      : undefined,
-  };
+  const nextPage = useNextPage(result);
+  return { ...query, data: items, isPreviousData: previousData !== undefined, nextPage };
 }
