@@ -5,7 +5,7 @@ const FEEDBACK_CLASSES = {
   shrink: 'scale-100 opacity-100 active:scale-[0.97] active:opacity-80',
 };
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** Rows dim under the finger; buttons shrink. */
   feedback?: keyof typeof FEEDBACK_CLASSES;
   style?: StyleProp<ViewStyle>;

@@ -37,7 +37,7 @@ export interface PickImagesOptions {
   limit: number;
 }
 
-export type PickImagesResult =
+type PickImagesResult =
   { status: 'picked'; images: PickedImage[] } | { status: 'cancelled' | 'denied' | 'unavailable' };
 
 /** A file value for `FormData.append`. React Native reads the file at `uri` during the upload. */

@@ -32,7 +32,7 @@ export function removeCachedResponse(storage: KeyValueStorage, key: string): voi
   storage.remove(RESPONSE_PREFIX + key);
 }
 
-export function clearCachedResponses(storage: KeyValueStorage): void {
+function clearCachedResponses(storage: KeyValueStorage): void {
   removeKeysWithPrefix(storage, RESPONSE_PREFIX);
   storage.remove(INDEX_KEY);
 }

@@ -1,7 +1,7 @@
 /** Kana and kanji, without punctuation. */
 const JAPANESE_CHARACTER = /[\u3099-\u309a々〆ぁ-ゖゝゞァ-ヺーヽヾ\u3400-\u9fff\uf900-\ufaffｦ-ﾟ]/;
 
-export interface TextRun {
+interface TextRun {
   text: string;
   isJapanese: boolean;
 }

@@ -11,13 +11,13 @@ import type {
 } from '../../src/device/DeviceServices';
 import { SAMPLE_IMAGE_PATH } from './sampleImage';
 
-export const SAMPLE_IMAGE: PickedImage = {
+const SAMPLE_IMAGE: PickedImage = {
   uri: pathToFileURL(SAMPLE_IMAGE_PATH).href,
   fileName: path.basename(SAMPLE_IMAGE_PATH),
   type: 'image/png',
 };
 
-export interface SwitchableConnectivity extends Connectivity {
+interface SwitchableConnectivity extends Connectivity {
   setConnected(isConnected: boolean): void;
 }
 
@@ -35,7 +35,7 @@ export function createMemoryStorage(initialValues: Record<string, string> = {}):
   };
 }
 
-export function createSwitchableConnectivity(initiallyConnected = true): SwitchableConnectivity {
+function createSwitchableConnectivity(initiallyConnected = true): SwitchableConnectivity {
   const listeners = new Set<(isConnected: boolean) => void>();
   let isConnected = initiallyConnected;
   return {

@@ -9,9 +9,7 @@ export interface SheetRequest<Result> {
 }
 
 /** Resolves with the value passed to `close`, or with undefined when the user dismisses it. */
-export type OpenSheet = <Result = void>(
-  request: SheetRequest<Result>,
-) => Promise<Result | undefined>;
+type OpenSheet = <Result = void>(request: SheetRequest<Result>) => Promise<Result | undefined>;
 
 export const OpenSheetContext = createContext<OpenSheet>(() => {
   throw new Error('useSheet requires a SheetProvider ancestor');

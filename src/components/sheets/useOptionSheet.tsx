@@ -4,7 +4,7 @@ import { MenuRow } from '../MenuRow';
 import type { Option } from '../Option';
 import { useSheet } from './SheetContext';
 
-export interface SheetOption<Value> extends Option<Value> {
+interface SheetOption<Value> extends Option<Value> {
   icon?: IconSource;
   description?: string;
   isDestructive?: boolean;

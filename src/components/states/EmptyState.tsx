@@ -4,7 +4,7 @@ import type { IconSource } from '../Icon';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   icon: IconSource;
   title: string;
   message: string;

@@ -26,7 +26,7 @@ export interface RunningServer extends TestServer {
   stop(): Promise<void>;
 }
 
-export interface ServerOptions {
+interface ServerOptions {
   /** Imports the full dictionary, which is slow. */
   dictionary?: boolean;
   /** Seeds the sample content and accounts. */
