@@ -37,6 +37,7 @@ describe('saved items', () => {
         status: 'visible',
         createdAt: thread.createdAt,
         parent: null,
+        savedAt: expect.any(String),
       },
     ]);
   });

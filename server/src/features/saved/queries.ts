@@ -27,7 +27,7 @@ export async function listSavedItems(
     },
     query,
   );
-  return mapPage(page, (row) => toContentSummary(context, row));
+  return mapPage(page, (row) => ({ savedAt: row.savedAt, ...toContentSummary(context, row) }));
 }
 
 export async function insertSavedItem(database: Queryable, userId: string, target: Target) {

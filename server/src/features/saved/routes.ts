@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { runTransaction } from '../../database/transaction.js';
-import { pageQuerySchema } from '../../http/pagination.js';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
-import { idSchema } from '../../http/validation.js';
+import { idSchema, timestampSchema } from '../../http/validation.js';
 import { lockVisibleContent } from '../content/lockContent.js';
-import { contentSummaryPageSchema, savableTypeSchema } from '../content/schemas.js';
+import { contentSummarySchema, savableTypeSchema } from '../content/schemas.js';
 import * as queries from './queries.js';
 
+const savedItemSchema = contentSummarySchema
+  .extend({ savedAt: timestampSchema })
+  .meta({ id: 'SavedItem' });
 const targetParamsSchema = z.object({ targetType: savableTypeSchema, targetId: idSchema });
 
 const listSavedItems = defineRoute({
@@ -16,7 +19,7 @@ const listSavedItems = defineRoute({
   summary: "List the viewer's saved items, last saved first",
   access: 'signedIn',
   query: pageQuerySchema.extend({ targetType: savableTypeSchema.optional() }),
-  response: contentSummaryPageSchema,
+  response: createPageSchema('SavedItemPage', savedItemSchema),
   handler: (context) => queries.listSavedItems(context, context.query),
 });
 
