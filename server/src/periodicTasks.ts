@@ -1,4 +1,4 @@
-import { HOUR_MS } from './clock.js';
+import { HOUR_MS, MINUTE_MS } from './clock.js';
 import type { Context } from './context.js';
 
 /** Runs every feature's periodic tasks once. A failed task is logged and does not stop the rest. */
@@ -12,14 +12,18 @@ export async function runPeriodicTasks(context: Context): Promise<void> {
   }
 }
 
-/** Runs the tasks hourly. The returned function stops them and waits for a run in progress. */
+/**
+ * Runs the tasks a minute after the start, so that frequent restarts do not prevent them, and then
+ * hourly. The returned function stops them and waits for a run in progress.
+ */
 export function startPeriodicTasks(context: Context): () => Promise<void> {
   let currentRun = Promise.resolve();
-  const interval = setInterval(() => {
+  function queueRun() {
     currentRun = currentRun.then(() => runPeriodicTasks(context));
-  }, HOUR_MS);
+  }
+  const timers = [setTimeout(queueRun, MINUTE_MS), setInterval(queueRun, HOUR_MS)];
   return () => {
-    clearInterval(interval);
+    timers.forEach(clearTimeout);
     return currentRun;
   };
 }
