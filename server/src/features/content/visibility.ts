@@ -1,3 +1,6 @@
+/** An SQL array of the members whom the viewer, `$1`, blocked. */
+export const BLOCKED_IDS_SQL = 'ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = $1)';
+
 /**
  * The visibility rule, as an SQL condition on the table alias `alias`. Hidden content is visible
  * only to its author and to moderators; content by a member whom the viewer blocked is not visible.
@@ -9,7 +12,7 @@ export function buildVisibilitySql(alias: string, authorColumn = 'author_id'): s
     NOT ${alias}.hidden
     OR ${authorId} = $1
     OR EXISTS (SELECT FROM users WHERE id = $1 AND role = 'moderator' AND NOT banned)
-  ) AND ${authorId} <> ALL (ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = $1)) END`;
+  ) AND ${authorId} <> ALL (${BLOCKED_IDS_SQL}) END`;
 }
 
 /** An SQL expression for the API's `status`: `hidden`, or else the SQL expression `otherwise`. */

@@ -8,7 +8,7 @@ import { buildFilteredListSql } from '../../http/filteredList.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
 import { buildSearchFilter } from '../../text/searchFilter.js';
 import { buildSearchQuery, buildSearchVector } from '../../text/textSearch.js';
-import { buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
+import { BLOCKED_IDS_SQL, buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
 import { attachMedia, buildMediaIdsSql } from '../media/attachments.js';
 import { buildMediaUrl } from '../media/urls.js';
 import { buildIsSavedSql } from '../saved/queries.js';
@@ -22,19 +22,35 @@ interface ThreadRow extends Omit<Thread, 'author' | 'imageUrls' | 'thumbnailUrls
 
 type ThreadValues = ThreadInput & Pick<Thread, 'id' | 'authorId'>;
 
-const THREAD_COLUMNS_SQL = `t.id, t.author_id AS "authorId", t.topic, t.title, t.body, t.reply_count AS "replyCount",
+/** Leaves out the replies by members whom the viewer blocked. */
+const REPLY_COUNT_SQL = `CASE WHEN ${BLOCKED_IDS_SQL} = '{}' THEN t.reply_count ELSE t.reply_count - (
+  SELECT count(*)::integer FROM replies r
+  WHERE r.thread_id = t.id AND NOT r.hidden AND r.author_id = ANY (${BLOCKED_IDS_SQL})
+) END`;
+
+const THREAD_COLUMNS_SQL = `t.id, t.author_id AS "authorId", t.topic, t.title, t.body, ${REPLY_COUNT_SQL} AS "replyCount",
     t.created_at AS "createdAt", t.edited_at AS "editedAt", t.last_activity_at AS "lastActivityAt",
     ${buildStatusSql('t')} AS status,
     ${buildAuthorSql('t.author_id')} AS author,
     ${buildMediaIdsSql('t.id')} AS "mediaIds",
     ${buildIsSavedSql('t.id')} AS "isSaved"`;
 
-function toThread(config: Config, { author, mediaIds, ...row }: ThreadRow): Thread {
+function toThread(config: Config, row: ThreadRow): Thread {
   return {
-    ...row,
-    author: toAuthor(config, author),
-    imageUrls: mediaIds.map((id) => buildMediaUrl(config, id)),
-    thumbnailUrls: mediaIds.map((id) => buildMediaUrl(config, id, 'thumbnail')),
+    id: row.id,
+    authorId: row.authorId,
+    topic: row.topic,
+    title: row.title,
+    body: row.body,
+    replyCount: row.replyCount,
+    createdAt: row.createdAt,
+    editedAt: row.editedAt,
+    lastActivityAt: row.lastActivityAt,
+    status: row.status,
+    isSaved: row.isSaved,
+    author: toAuthor(config, row.author),
+    imageUrls: row.mediaIds.map((id) => buildMediaUrl(config, id)),
+    thumbnailUrls: row.mediaIds.map((id) => buildMediaUrl(config, id, 'thumbnail')),
   };
 }
 

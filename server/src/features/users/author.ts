@@ -38,6 +38,13 @@ export function buildAuthorSql(userIdColumn: string): string {
   )`;
 }
 
-export function toAuthor(config: Config, { avatarId, ...author }: AuthorRow): Author {
-  return { ...author, avatarUrl: buildThumbnailUrl(config, avatarId) };
+export function toAuthor(config: Config, row: AuthorRow): Author {
+  const { id, displayName, isModerator, isDeleted, avatarId } = row;
+  return {
+    id,
+    displayName,
+    isModerator,
+    isDeleted,
+    avatarUrl: buildThumbnailUrl(config, avatarId),
+  };
 }
