@@ -8,6 +8,7 @@ import {
   reportContent,
   THREAD_INPUT,
 } from './support/fixtures.js';
+import { createListing, createShop } from './support/market.js';
 import { startTestServer } from './support/testServer.js';
 
 const { guest, createMember } = await startTestServer();
@@ -174,4 +175,52 @@ test('a moderator, but no guest, learns that a profile is hidden', async () => {
   await postDecision(moderator, 'hide', 'member', id).expect(204);
   expect((await moderator.api.get(`/users/${id}`)).body.isHidden).toBe(true);
   expect((await guest.get(`/users/${id}`)).body.isHidden).toBe(false);
+});
+
+describe('a deletion keeps open reports in the queue', () => {
+  test("when the reported item's shop is deleted", async () => {
+    const seller = await createMember();
+    const shop = await createShop(seller);
+    const item = await createListing(seller, {
+      shopId: shop.id,
+      description: 'Chuyển khoản trước',
+    });
+    await reportContent(reporters[0], 'listing', item.id).expect(201);
+
+    await seller.api.delete(`/shops/${shop.id}`).expect(204);
+
+    expect((await findInQueue(seller.id)).reports[0].note).toContain('Chuyển khoản trước');
+  });
+
+  test("under the reply's author, when the reported reply's thread is deleted", async () => {
+    const replier = await createMember();
+    const thread = await createThread(author);
+    const reply = await createReply(replier, thread, 'Inbox để mua bằng N2');
+    await reportContent(reporters[0], 'reply', reply.id).expect(201);
+
+    await author.api.delete(`/threads/${thread.id}`).expect(204);
+
+    expect((await findInQueue(replier.id)).reports[0].note).toContain('Inbox để mua bằng N2');
+  });
+
+  async function deleteReportedThreadAfterRestore() {
+    const member = await createMember();
+    await reportByAll('member', member.id);
+    await postDecision(moderator, 'restore', 'member', member.id).expect(204);
+    const thread = await createThread(member);
+    await reportByAll('thread', thread.id);
+    await member.api.delete(`/threads/${thread.id}`).expect(204);
+    return member;
+  }
+
+  test("when the reporters' earlier reports on the author were resolved", async () => {
+    const member = await deleteReportedThreadAfterRestore();
+    expect((await findInQueue(member.id)).reports).toHaveLength(3);
+  });
+
+  test('without letting those reporters hide the restored profile again', async () => {
+    const member = await deleteReportedThreadAfterRestore();
+    await reportContent(await createMember(), 'member', member.id).expect(201);
+    expect((await moderator.api.get(`/users/${member.id}`)).body.isHidden).toBe(false);
+  });
 });

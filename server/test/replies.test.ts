@@ -71,3 +71,29 @@ test("a banned member's reply is refused and not stored", async () => {
   expect(body.message).toBe('Your account is restricted');
   expect(await getReplyCount(thread)).toBe(0);
 });
+
+test("a thread's reply count leaves out the members whom the viewer blocked", async () => {
+  const [viewer, blocked] = [await createMember(), await createMember()];
+  const thread = await createThread(author);
+  await createReply(author, thread);
+  await createReply(blocked, thread);
+
+  await viewer.api.put(`/me/blocks/${blocked.id}`).expect(204);
+
+  expect((await viewer.api.get(`/threads/${thread.id}`)).body.replyCount).toBe(1);
+});
+
+test('a thread and its reply can be deleted at the same time', async () => {
+  for (let attempt = 0; attempt < 10; attempt++) {
+    const thread = await createThread(author);
+    const reply = await createReply(author, thread);
+
+    const [threadResponse, replyResponse] = await Promise.all([
+      author.api.delete(`/threads/${thread.id}`),
+      author.api.delete(`/replies/${reply.id}`),
+    ]);
+
+    expect(threadResponse.status).toBe(204);
+    expect([204, 404]).toContain(replyResponse.status);
+  }
+});

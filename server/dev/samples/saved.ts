@@ -1,13 +1,12 @@
 import { savableTypeSchema } from '../../src/features/content/schemas.js';
-import { findContentType } from '../../src/features/content/summaries.js';
+import { getContentType } from '../../src/features/content/summaries.js';
 import type { SampleContext } from './sampleContext.js';
 
 /** Saves the newest visible item of each type for the first sample member. */
 export async function seedSaved(context: SampleContext): Promise<void> {
   const { database, clock, accountIds } = context;
   for (const type of savableTypeSchema.options) {
-    const contentType = findContentType(context, type);
-    if (!contentType) continue;
+    const contentType = getContentType(context, type);
     await database.query(
       `INSERT INTO saved_items (user_id, saved_at, target_type, target_id)
        SELECT $1::uuid, $2::timestamptz, $3, id FROM (${contentType.summarySql}) content

@@ -125,3 +125,17 @@ test("deleting a place removes its reviews from their authors' posts", async () 
   await moderator.api.delete(`/places/${place.id}`).expect(204);
   expect(await listAllIds(author.api, '/me/posts')).toEqual([]);
 });
+
+test('a review written while its place is deleted succeeds or gets 404', async () => {
+  const member = await createMember();
+  for (let attempt = 0; attempt < 10; attempt++) {
+    const place = await createPlace(moderator);
+
+    const [response] = await Promise.all([
+      member.api.put(`/places/${place.id}/review`).send({ stars: 4 }),
+      moderator.api.delete(`/places/${place.id}`).expect(204),
+    ]);
+
+    expect([200, 404]).toContain(response.status);
+  }
+});

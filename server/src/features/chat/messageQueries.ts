@@ -5,7 +5,7 @@ import { mapPage, queryPage, type PageQuery } from '../../http/pagination.js';
 import type { ContentSummary } from '../content/schemas.js';
 import {
   buildSummariesSql,
-  findContentType,
+  getContentType,
   toContentSummary,
   type SummaryRow,
 } from '../content/summaries.js';
@@ -29,9 +29,9 @@ const MESSAGES_SQL = `
 /** The listings that `rows` quote and that the user may open. */
 async function listQuotedListings(context: Context, userId: string, rows: MessageRow[]) {
   const listingIds = rows.flatMap((row) => row.listingId ?? []);
-  const listingType = findContentType(context, 'listing');
-  if (listingIds.length === 0 || !listingType) return [];
+  if (listingIds.length === 0) return [];
 
+  const listingType = getContentType(context, 'listing');
   const summaries = await queryRows<SummaryRow>(
     context.database,
     buildSummariesSql([listingType], () => 'content.id = ANY($3) AND content."isVisible"'),

@@ -13,6 +13,8 @@ export interface ContentType {
   summarySql: string;
   /** Set when the row is shown on another resource's screen, as a reply is on its thread's. */
   parentType?: ParentType;
+  /** Set when deleting a row of another table deletes this one, through the foreign key `column`. */
+  container?: { table: string; column: string };
   /** Set when the attached images have the purpose `chat` and need signed URLs. */
   hasPrivateImages?: boolean;
 }

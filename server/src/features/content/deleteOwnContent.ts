@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.js';
 import { runTransaction } from '../../database/transaction.js';
-import { copyOpenReportsToAuthor } from '../moderation/reports.js';
+import { copyOpenReportsToAuthors } from '../moderation/reports.js';
 import { lockOwnContent } from './lockContent.js';
 import type { Target } from './schemas.js';
 
@@ -8,7 +8,7 @@ import type { Target } from './schemas.js';
 export function deleteOwnContent(context: MemberContext, target: Target): Promise<void> {
   return runTransaction(context.database, async (transaction) => {
     const content = await lockOwnContent(transaction, context, target);
-    await copyOpenReportsToAuthor(transaction, content);
+    await copyOpenReportsToAuthors(transaction, context, content);
     await transaction.query(`DELETE FROM ${content.table} WHERE id = $1`, [target.targetId]);
   });
 }

@@ -3,7 +3,7 @@ import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow } from '../../database/query.js';
 import { ForbiddenError, NotFoundError, requireFound } from '../../http/errors.js';
 import type { Target } from './schemas.js';
-import { buildSummariesSql, findContentType, type SummaryRow } from './summaries.js';
+import { buildSummariesSql, getContentType, type SummaryRow } from './summaries.js';
 
 export interface LockedContent extends SummaryRow {
   table: string;
@@ -15,8 +15,16 @@ export async function lockContent(
   context: MemberContext,
   { targetType, targetId }: Target,
 ): Promise<LockedContent> {
-  const contentType = requireFound(findContentType(context, targetType), targetType);
-  const { table } = contentType;
+  const contentType = getContentType(context, targetType);
+  const { table, container } = contentType;
+  // Deleting a container locks it and then its rows, so the opposite order would deadlock.
+  if (container) {
+    await transaction.query(
+      `SELECT FROM ${container.table}
+       WHERE id = (SELECT ${container.column} FROM ${table} WHERE id = $1) FOR NO KEY UPDATE`,
+      [targetId],
+    );
+  }
   await transaction.query(`SELECT FROM ${table} WHERE id = $1 FOR NO KEY UPDATE`, [targetId]);
 
   const row = await queryOptionalRow<SummaryRow>(

@@ -23,8 +23,10 @@ export function listContentTypes({ features }: Pick<Context, 'features'>): Conte
   return features.flatMap((feature) => feature.contentTypes ?? []);
 }
 
-export function findContentType(context: Pick<Context, 'features'>, type: TargetType) {
-  return listContentTypes(context).find((contentType) => contentType.type === type);
+export function getContentType(context: Pick<Context, 'features'>, type: TargetType): ContentType {
+  const contentType = listContentTypes(context).find((candidate) => candidate.type === type);
+  if (!contentType) throw new Error(`No feature has the content type ${type}`);
+  return contentType;
 }
 
 /**

@@ -72,7 +72,7 @@ const getEntry = defineRoute({
   response: entryDetailsSchema,
   async handler({ database, params }) {
     const [entry] = await listEntryDetails(database, [params.id]);
-    return requireFound(entry, 'Entry');
+    return requireFound(entry, 'entry');
   },
 });
 

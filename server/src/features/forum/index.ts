@@ -17,6 +17,7 @@ const replyContentType: ContentType = {
   type: 'reply',
   table: 'replies',
   parentType: 'thread',
+  container: { table: 'threads', column: 'thread_id' },
   summarySql: `
     SELECT r.id, r.author_id AS "authorId", t.title, r.body, r.created_at AS "createdAt",
       t.id AS "parentId", ${buildStatusSql('r')} AS status,

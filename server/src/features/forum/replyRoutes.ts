@@ -1,10 +1,10 @@
-import { runTransaction } from '../../database/transaction.js';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { deleteOwnContent } from '../content/deleteOwnContent.js';
 import { createOnce, idempotencyHeadersSchema } from '../content/idempotency.js';
-import { lockOwnContent, lockVisibleContent } from '../content/lockContent.js';
+import { lockVisibleContent } from '../content/lockContent.js';
+import { updateOwnContent } from '../content/updateOwnContent.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 import * as queries from './replyQueries.js';
 import { replyInputSchema, replyPageSchema, replySchema } from './schemas.js';
@@ -71,11 +71,10 @@ const updateReply = defineRoute({
   body: replyInputSchema,
   response: replySchema,
   async handler(context) {
-    const { database, params, body } = context;
-    await runTransaction(database, async (transaction) => {
-      await lockOwnContent(transaction, context, { targetType: 'reply', targetId: params.id });
-      await queries.updateReply(transaction, params.id, body.body);
-    });
+    const { params, body } = context;
+    await updateOwnContent(context, 'reply', (transaction) =>
+      queries.updateReply(transaction, params.id, body.body),
+    );
     return queries.getReply(context, params.id);
   },
 });

@@ -19,6 +19,7 @@ const shopContentType: ContentType = {
 const listingContentType: ContentType = {
   type: 'listing',
   table: 'listings',
+  container: { table: 'shops', column: 'shop_id' },
   summarySql: `
     SELECT l.id, l.author_id AS "authorId", l.title, l.description AS body,
       ${LISTING_STATUS_SQL} AS status, l.created_at AS "createdAt",

@@ -10,8 +10,8 @@ import { buildSearchFilter } from '../../text/searchFilter.js';
 import { buildSearchQuery } from '../../text/textSearch.js';
 import { findCity } from '../cities/cityList.js';
 import { buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
-import { attachMedia, detachMedia } from '../media/attachments.js';
-import { addCoverUrls, buildCoverSql, type CoverRow } from '../media/cover.js';
+import { detachMedia } from '../media/attachments.js';
+import { addCoverUrls, attachCover, buildCoverSql, type CoverRow } from '../media/cover.js';
 import { buildIsSavedSql } from '../saved/queries.js';
 import { buildAuthorSql, toAuthor, type AuthorRow } from '../users/author.js';
 import type { Shop, ShopInput, ShopQuery, ShopSummary } from './schemas.js';
@@ -83,17 +83,6 @@ function toColumnValues({ id, name, description, cityId }: ShopValues) {
   return [id, name, description, cityId, buildMarketSearchVector(cityId, name, description)];
 }
 
-function attachShopCover(transaction: Queryable, { id, ownerId, coverUrl }: ShopValues) {
-  const urls = coverUrl ? [coverUrl] : [];
-  return attachMedia(transaction, {
-    targetId: id,
-    ownerId,
-    purpose: 'post',
-    urls,
-    field: 'coverUrl',
-  });
-}
-
 export async function insertShop(transaction: Queryable, shop: ShopValues): Promise<void> {
   const { rowCount } = await transaction.query(
     `INSERT INTO shops (id, name, description, city_id, search_vector, author_id)
@@ -101,7 +90,7 @@ export async function insertShop(transaction: Queryable, shop: ShopValues): Prom
     [...toColumnValues(shop), shop.ownerId],
   );
   if (rowCount === 0) throw new ApiError(409, 'shop_exists', 'This account already has a shop');
-  await attachShopCover(transaction, shop);
+  await attachCover(transaction, shop, shop.ownerId);
 }
 
 export async function updateShop(transaction: Queryable, shop: ShopValues): Promise<void> {
@@ -109,7 +98,7 @@ export async function updateShop(transaction: Queryable, shop: ShopValues): Prom
     'UPDATE shops SET name = $2, description = $3, city_id = $4, search_vector = $5 WHERE id = $1',
     toColumnValues(shop),
   );
-  await attachShopCover(transaction, shop);
+  await attachCover(transaction, shop, shop.ownerId);
 }
 
 /** The description and the cover are where an owner publishes contact details. */

@@ -3,13 +3,14 @@ import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow, queryRow } from '../../database/query.js';
 import { ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { lockContent, type LockedContent } from '../content/lockContent.js';
+import { buildTargetSummarySql, listContentTypes } from '../content/summaries.js';
 import { logModerationAction } from './actionLog.js';
 import type { Report, ReportInput } from './schemas.js';
 import { setHidden } from './setHidden.js';
 
 const AUTO_HIDE_REPORTER_COUNT = 3;
 
-/** Whether the target has any report, resolved or not; with `reporterId`, one by that user. */
+/** Whether the target has a report, resolved or not; with `reporterId`, one by that user. */
 export async function hasReport(database: Queryable, targetId: string, reporterId?: string) {
   const report = await queryOptionalRow(
     database,
@@ -34,7 +35,7 @@ async function countOpenReports(database: Queryable, targetId: string): Promise<
   const { count } = await queryRow<{ count: number }>(
     database,
     `SELECT count(*)::integer FROM reports r JOIN users u ON u.id = r.reporter_id
-     WHERE r.target_id = $1 AND NOT r.resolved AND u.deleted_at IS NULL`,
+     WHERE r.target_id = $1 AND NOT r.resolved AND NOT r.reopened AND u.deleted_at IS NULL`,
     [targetId],
   );
   return count;
@@ -63,14 +64,34 @@ export async function submitReport(
   }
 }
 
-/** Before a deletion, so that an author cannot leave the queue by deleting a reported post. */
-export async function copyOpenReportsToAuthor(transaction: Queryable, content: LockedContent) {
+/**
+ * Before a deletion, so that an author cannot leave the queue by deleting a reported post, or the
+ * thread or shop that contains it. Each open report on those moves to the post's author.
+ */
+export async function copyOpenReportsToAuthors(
+  transaction: Queryable,
+  context: MemberContext,
+  content: LockedContent,
+) {
+  const containedIdsSql = listContentTypes(context).flatMap(({ table, container }) =>
+    container?.table === content.table
+      ? `SELECT id FROM ${table} WHERE ${container.column} = $3`
+      : [],
+  );
   await transaction.query(
     `INSERT INTO reports (target_type, target_id, reporter_id, reason, note, created_at)
-     SELECT 'member', $2, reporter_id, reason, '“' || left($3, 300) || '” ' || note, created_at
-     FROM reports WHERE target_id = $1 AND NOT resolved
-     ON CONFLICT DO NOTHING`,
-    [content.targetId, content.authorId, `${content.title}: ${content.body}`],
+     SELECT DISTINCT ON (summary."authorId", r.reporter_id)
+       'member', summary."authorId", r.reporter_id, r.reason,
+       '“' || left(summary.title || ': ' || summary.body, 300) || '” ' || r.note, r.created_at
+     FROM reports r JOIN ${buildTargetSummarySql(context, 'r')} ON true
+     WHERE NOT r.resolved
+       AND r.target_id IN (${['SELECT $3::uuid', ...containedIdsSql].join(' UNION ALL ')})
+     ORDER BY summary."authorId", r.reporter_id, r.created_at
+     ON CONFLICT (target_id, reporter_id) DO UPDATE
+     SET resolved = false, reopened = true, reason = excluded.reason, note = excluded.note,
+       created_at = excluded.created_at
+     WHERE reports.resolved`,
+    [context.viewer.id, context.clock.now(), content.targetId],
   );
 }
 

@@ -14,6 +14,7 @@ export const reviewContentType: ContentType = {
   type: 'review',
   table: 'reviews',
   parentType: 'place',
+  container: { table: 'places', column: 'place_id' },
   summarySql: `
     SELECT r.id, r.author_id AS "authorId", p.name COLLATE "default" AS title,
       rtrim(rpad(repeat('★', r.stars), 5, '☆') || ' ' || r.text) AS body,

@@ -37,10 +37,7 @@ export async function findOwnReview({ database, config, viewer }: ViewerContext,
   return row ? toReview(config, row) : null;
 }
 
-/**
- * The rating trigger locks the place after the review, as it does when a review is hidden or
- * deleted. Locking the place beforehand would deadlock with those.
- */
+/** The caller locks the place first, as every write of a review does. */
 export async function upsertReview(
   database: Queryable,
   { placeId, userId, stars, text }: ReviewInput & Pick<Review, 'placeId' | 'userId'>,

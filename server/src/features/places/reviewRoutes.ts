@@ -1,8 +1,10 @@
+import { runTransaction } from '../../database/transaction.js';
 import { requireFound } from '../../http/errors.js';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
 import { deleteOwnContent } from '../content/deleteOwnContent.js';
+import { lockContent } from '../content/lockContent.js';
 import { assertPlaceExists } from './placeQueries.js';
 import * as queries from './reviewQueries.js';
 import { reviewInputSchema, reviewPageSchema, reviewSchema } from './schemas.js';
@@ -33,8 +35,10 @@ const putReview = defineRoute({
   response: reviewSchema,
   async handler(context) {
     const { database, viewer, params, body } = context;
-    await assertPlaceExists(database, params.id);
-    await queries.upsertReview(database, { ...body, placeId: params.id, userId: viewer.id });
+    await runTransaction(database, async (transaction) => {
+      await lockContent(transaction, context, { targetType: 'place', targetId: params.id });
+      await queries.upsertReview(transaction, { ...body, placeId: params.id, userId: viewer.id });
+    });
     return requireFound((await queries.findOwnReview(context, params.id)) ?? undefined, 'review');
   },
 });

@@ -33,7 +33,7 @@ import {
 const rateLimit = { name: 'words', max: 600, windowMs: MINUTE_MS };
 
 const getSavedWord = async (database: Queryable, key: WordKey) =>
-  requireFound(await findSavedWord(database, key), 'Word');
+  requireFound(await findSavedWord(database, key), 'word');
 
 function toReviewCard(row: SavedWordRow, now: Date): ReviewCard {
   return { ...toSavedWord(row), intervalSeconds: previewIntervals(row.card, now) };

@@ -49,7 +49,7 @@ const suggestCorrection = defineRoute({
   response: correctionSchema,
   status: 201,
   async handler({ database, config, clock, viewer, params, body }) {
-    const entry = requireFound(await findEntry(database, params.id), 'Entry');
+    const entry = requireFound(await findEntry(database, params.id), 'entry');
     const sense = entry.senses[body.senseNumber - 1];
     if (!sense) throw new ValidationError({ senseNumber: 'invalid' });
     const correction = {
@@ -98,7 +98,7 @@ const getCorrections = defineRoute({
 async function publishCorrection(transaction: PoolClient, correction: Correction): Promise<void> {
   const entryId = correction.entry.id;
   await lockDictionary(transaction);
-  const entry = requireFound(await findEntry(transaction, entryId), 'Entry');
+  const entry = requireFound(await findEntry(transaction, entryId), 'entry');
   if (!applyCorrection(entry, { ...correction, entryId })) {
     throw new ApiError(409, 'sense_removed', 'The corrected sense is no longer in the dictionary');
   }
