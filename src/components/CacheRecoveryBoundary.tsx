@@ -2,7 +2,6 @@ import { Component, type ReactNode } from 'react';
 import type { KeyValueStorage } from '../device/DeviceServices';
 import { useDeviceServices } from '../device/DeviceServicesContext';
 import { CacheReadContext } from '../hooks/useCachedQuery';
-import { removeCachedResponse } from '../lib/responseCache';
 
 interface BoundaryProps {
   storage: KeyValueStorage;
@@ -23,7 +22,7 @@ class Boundary extends Component<BoundaryProps, BoundaryState> {
   }
 
   override componentDidCatch() {
-    for (const key of this.readKeys) removeCachedResponse(this.props.storage, key);
+    for (const key of this.readKeys) this.props.storage.remove(key);
     this.readKeys.clear();
     this.setState({ failure: null });
   }
@@ -37,7 +36,7 @@ class Boundary extends Component<BoundaryProps, BoundaryState> {
 }
 
 /**
- * When `children` throw after reading stored responses, removes those responses and mounts the
+ * When `children` throw after reading cached values, removes those values and mounts the
  * children again. Any other error goes on to the app's `ErrorBoundary`.
  */
 export function CacheRecoveryBoundary({ children }: { children: ReactNode }) {

@@ -7,6 +7,7 @@ import {
 } from '../api/requestError';
 import { useDeviceServices } from '../device/DeviceServicesContext';
 import {
+  getResponseStorageKey,
   readCachedResponse,
   removeCachedResponse,
   writeCachedResponse,
@@ -34,10 +35,10 @@ export interface CachedQuery<Data> {
 /** The endpoint and its arguments. Null keeps a result, such as a search, off the phone. */
 export type CacheKey = readonly unknown[] | null;
 
-/** Tells the nearest `CacheRecoveryBoundary` the key of each stored response that is rendered. */
-export const CacheReadContext = createContext<(key: string) => void>(() => undefined);
+/** Tells the nearest `CacheRecoveryBoundary` the storage key of each cached value that is rendered. */
+export const CacheReadContext = createContext<(storageKey: string) => void>(() => undefined);
 
-const keepData = <Data>(data: Data) => data;
+const selectAllData = <Data>(data: Data) => data;
 
 /**
  * Shows the stored response until the server's arrives, and while offline. Retries a query that
@@ -46,7 +47,7 @@ const keepData = <Data>(data: Data) => data;
 export function useCachedQuery<Data>(
   cacheKey: CacheKey,
   { currentData, error: cause, isFetching, refetch }: QueryResult<Data>,
-  selectStoredData: (data: Data) => Data = keepData,
+  selectStoredData: (data: Data) => Data = selectAllData,
 ): CachedQuery<Data> {
   const { storage } = useDeviceServices();
   const recordRead = useContext(CacheReadContext);
@@ -59,7 +60,7 @@ export function useCachedQuery<Data>(
   const storedData = useMemo(() => {
     if (!key || !needsStoredData) return undefined;
     const response = readCachedResponse(storage, key);
-    if (response !== undefined) recordRead(key);
+    if (response !== undefined) recordRead(getResponseStorageKey(key));
     return response as Data | undefined;
   }, [storage, key, needsStoredData, recordRead]);
 

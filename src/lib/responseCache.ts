@@ -11,8 +11,10 @@ const INDEX_KEY = `${CACHE_PREFIX}responseIndex`;
 const VERSION_KEY = 'cacheVersion';
 const indexSchema = z.array(z.string()).catch([]);
 
+export const getResponseStorageKey = (key: string) => RESPONSE_PREFIX + key;
+
 export function readCachedResponse(storage: KeyValueStorage, key: string): unknown {
-  return readJson(storage, RESPONSE_PREFIX + key);
+  return readJson(storage, getResponseStorageKey(key));
 }
 
 /** Stores `response` and evicts the least recently written ones beyond the limit. */
@@ -25,11 +27,11 @@ export function writeCachedResponse(storage: KeyValueStorage, key: string, respo
     removeCachedResponse(storage, evictedKey);
   }
   writeJson(storage, INDEX_KEY, keys);
-  writeJson(storage, RESPONSE_PREFIX + key, response);
+  writeJson(storage, getResponseStorageKey(key), response);
 }
 
 export function removeCachedResponse(storage: KeyValueStorage, key: string): void {
-  storage.remove(RESPONSE_PREFIX + key);
+  storage.remove(getResponseStorageKey(key));
 }
 
 function clearCachedResponses(storage: KeyValueStorage): void {

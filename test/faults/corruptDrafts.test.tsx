@@ -49,3 +49,20 @@ it.each([[null], [7], ['x'], [{ nameVi: {} }], [[{ url: 7 }]]])(
     }
   },
 );
+
+it('restores the nullable fields of an intact draft', async () => {
+  const values = {
+    prefecture: { id: 'jp-23', country: 'JP', nameVi: 'Aichi', nameJa: '愛知県' },
+    deadline: '2099-03-31',
+    placeId: { id: '1', name: 'Công ty Sen Vàng' },
+  };
+  const storage = createMemoryStorage({
+    'draft:order:new': JSON.stringify({ values, idempotencyKey: null }),
+  });
+  await renderApp({ ...server, session: server.sessions.moderator, services: { storage } });
+  await act(async () => getTabNavigation().navigate('OrderForm'));
+
+  for (const text of ['Aichi', '31/03/2099', 'Công ty Sen Vàng']) {
+    expect(await screen.findByText(text)).toBeVisible();
+  }
+});

@@ -120,3 +120,11 @@ describe.each(CORRUPTIONS)('with %s', (_name, corruptValue) => {
     expect(await openThreadForm(app)).toHaveDisplayValue('');
   });
 });
+
+it('loads a word whose downloaded page has a corrupt spelling', async () => {
+  const corruptEntry = (text) => JSON.stringify({ ...JSON.parse(text), furigana: 7 });
+  const app = await renderCorruptApp(corruptEntry, /^cache:entry:/);
+  await openFromLearn(app, new RegExp(app.t('words.title')));
+  await pressText(app, '病院');
+  expect(await screen.findByText('byōin')).toBeVisible();
+});
