@@ -7,10 +7,10 @@ const STATEFUL_CLASS = /(^|\s)(shadow|scale-|transition|active:)/;
 const UNSTYLED_COMPONENT =
   /^(Animated.*|BottomSheet.*|FlashList|Svg|LinearGradient|GestureHandlerRootView|KeyboardAwareScrollView|KeyboardStickyView)$/;
 
-const matchString = (pattern) =>
+const buildStringSelector = (pattern) =>
   `:matches(Literal[value=${pattern}], TemplateElement[value.raw=${pattern}])`;
 
-const statefulBranch = (branch) => `[${branch}.value=${STATEFUL_CLASS}]`;
+const buildBranchSelector = (branch) => `[${branch}.value=${STATEFUL_CLASS}]`;
 
 const HERMES_MESSAGE = 'Hermes does not implement it.';
 
@@ -18,14 +18,14 @@ export const phoneRules = {
   'no-restricted-syntax': [
     'error',
     {
-      selector: `${CLASS_NAME} ${matchString(WEB_ONLY_CLASS)}`,
+      selector: `${CLASS_NAME} ${buildStringSelector(WEB_ONLY_CLASS)}`,
       message: 'space-*, divide-*, grid and fixed have no effect on a phone.',
     },
     {
       selector: `${CLASS_NAME} ${CONDITIONAL}:matches(${[
-        statefulBranch('right'),
-        `${statefulBranch('consequent')}:not(${statefulBranch('alternate')})`,
-        `${statefulBranch('alternate')}:not(${statefulBranch('consequent')})`,
+        buildBranchSelector('right'),
+        `${buildBranchSelector('consequent')}:not(${buildBranchSelector('alternate')})`,
+        `${buildBranchSelector('alternate')}:not(${buildBranchSelector('consequent')})`,
       ].join(', ')})`,
       message:
         'NativeWind throws when shadow-*, scale-*, transition-* or active:* appears after mount. ' +

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { View } from 'react-native';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconSource } from './Icon';
+import { RowLabel } from './RowLabel';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -32,16 +32,11 @@ export function MenuRow({
       className="mx-4 min-h-14 flex-row items-center gap-3 border-b border-border py-2.5"
     >
       {icon && <Icon source={icon} color={isDestructive ? 'danger' : 'secondary'} />}
-      <View className="flex-1">
-        <Text variant="rowTitle" weight="regular" color={isDestructive ? 'danger' : 'primary'}>
-          {title}
-        </Text>
-        {description !== undefined && (
-          <Text variant="caption" color="tertiary">
-            {description}
-          </Text>
-        )}
-      </View>
+      <RowLabel
+        title={title}
+        description={description}
+        color={isDestructive ? 'danger' : 'primary'}
+      />
       {value !== undefined && <Text color="tertiary">{value}</Text>}
       <CountBadge count={badgeCount} />
       {trailingIcon && <Icon source={trailingIcon} size={20} color="tertiary" />}

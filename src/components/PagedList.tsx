@@ -12,14 +12,11 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
 import type { PagedQuery } from '../hooks/usePagedQuery';
-import { useColors } from '../theme/ThemeProvider';
 import { GUTTER } from '../theme/tokens';
-import { Button } from './Button';
 import { Divider } from './Divider';
 import { ErrorState, StaleContentNotice } from './states/ErrorState';
+import { NextPageStatus } from './states/NextPageStatus';
 import { ResultsFrame } from './states/ResultsFrame';
 import { RowsSkeleton } from './states/Skeleton';
 import { usePullToRefresh } from './states/usePullToRefresh';
@@ -43,26 +40,6 @@ interface PagedListProps<Item> extends Pick<
   skeleton?: ReactElement;
   hasDividers?: boolean;
   hasFloatingButton?: boolean;
-}
-
-export function NextPageStatus({ nextPage }: Pick<PagedQuery<unknown>, 'nextPage'>) {
-  const { t } = useTranslation();
-  const colors = useColors();
-  if (!nextPage) return null;
-  return (
-    <View className="items-center p-4">
-      {nextPage.hasFailed ? (
-        <Button
-          variant="secondary"
-          isCompact
-          label={t('common.retryNextPage')}
-          onPress={nextPage.load}
-        />
-      ) : (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.tertiary} />
-      )}
-    </View>
-  );
 }
 
 /** A virtualised list with its loading, empty, error, offline and next-page states. */

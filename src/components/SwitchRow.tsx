@@ -1,6 +1,6 @@
 import { Switch, View } from 'react-native';
 import { useColors } from '../theme/ThemeProvider';
-import { Text } from './Text';
+import { RowLabel } from './RowLabel';
 
 interface SwitchRowProps {
   title: string;
@@ -14,16 +14,7 @@ export function SwitchRow({ title, description, value, onChange, isDisabled }: S
   const colors = useColors();
   return (
     <View className="min-h-14 flex-row items-center gap-4 py-2.5">
-      <View className="flex-1">
-        <Text variant="rowTitle" weight="regular">
-          {title}
-        </Text>
-        {description !== undefined && (
-          <Text variant="caption" color="tertiary">
-            {description}
-          </Text>
-        )}
-      </View>
+      <RowLabel title={title} description={description} />
       <Switch
         // The native Switch ignores aria-label.
         accessibilityLabel={title}

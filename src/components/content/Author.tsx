@@ -39,7 +39,11 @@ export function AuthorLink({ author, caption }: { author: Author; caption?: stri
           <Text variant="label" numberOfLines={1} className="shrink">
             {name}
           </Text>
-          {author.isModerator && <Tag tone="info" label={t('content.moderator')} />}
+          {author.isModerator && (
+            <View className="shrink-0">
+              <Tag tone="info" label={t('content.moderator')} />
+            </View>
+          )}
         </View>
         {caption !== undefined && (
           <Text variant="caption" color="tertiary">

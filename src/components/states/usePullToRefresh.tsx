@@ -7,7 +7,7 @@ export function usePullToRefresh(refetch: () => unknown) {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh() {
+  async function refreshContent() {
     setIsRefreshing(true);
     await refetch();
     setIsRefreshing(false);
@@ -16,7 +16,7 @@ export function usePullToRefresh(refetch: () => unknown) {
   return (
     <RefreshControl
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={refreshContent}
       tintColor={colors.tertiary}
       colors={[colors.brand]}
       progressBackgroundColor={colors.surface}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import type { Conversation, Message } from '../../api/chat';
 import { AuthorAvatar, useAuthorName } from '../../components/content/Author';
-import { NextPageStatus } from '../../components/PagedList';
+import { NextPageStatus } from '../../components/states/NextPageStatus';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
