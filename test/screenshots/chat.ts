@@ -1,11 +1,22 @@
-import { clickButton, fillInput, waitForText } from '../support/preview/pageActions';
+import { EMPTY_PAGE } from '../support/preview/emptyPage';
+import { chainSteps, clickButton, fillInput, waitForText } from '../support/preview/pageActions';
+import {
+  patchItems,
+  patchResponse,
+  repeatToLength,
+  withLongestName,
+} from '../support/preview/patchResponses';
 import type { Scenario, ScenarioContext } from '../support/preview/Scenario';
+import {
+  createListStateScenarios,
+  createNextPageScenario,
+} from '../support/preview/stateScenarios';
 import { callApi } from '../support/server/callApi';
 
 const LIST_PATH = /^\/conversations$/;
 const CONVERSATION_PATH = /^\/conversations\/[0-9a-f-]{36}$/;
 const HISTORY_PATH = /\/messages$/;
-const EMPTY_PAGE = { items: [], nextCursor: null };
+const LONG_PRESS_MS = 800;
 
 function openList(context: ScenarioContext) {
   return clickButton(context, context.t('chat.title'));
@@ -14,17 +25,6 @@ function openList(context: ScenarioContext) {
 async function openChat(context: ScenarioContext, name = 'Trần Văn Minh') {
   await openList(context);
   await clickButton(context, name);
-}
-
-/** Serves the newest sample conversation with `changes`, which the samples keep unchanged. */
-async function openChangedChat(context: ScenarioContext, changes: (sample) => object) {
-  const { items } = await callApi(
-    context.server,
-    'GET /conversations',
-    context.server.sessions.member,
-  );
-  await context.network.stubResponse(CONVERSATION_PATH, { ...items[0], ...changes(items[0]) });
-  await openChat(context);
 }
 
 /** Shows a quote in each of its forms: available, deleted, and above the input. */
@@ -67,27 +67,31 @@ async function sendText(context: ScenarioContext) {
 }
 
 const memberScenarios: Scenario[] = [
-  { name: 'list', run: openList },
+  ...createListStateScenarios({ name: 'list', path: LIST_PATH, open: openList }),
   {
-    name: 'list-loading',
-    prepare: ({ network }) => network.stallRequests(LIST_PATH),
+    name: 'list-longest-text',
+    prepare: patchItems(LIST_PATH, ({ otherMember, lastMessage }) => ({
+      otherMember: withLongestName(otherMember),
+      lastMessage: { ...(lastMessage as object), text: repeatToLength('Cảm ơn bạn. ', 2000) },
+      unreadCount: 1234,
+    })),
     run: openList,
   },
-  {
-    name: 'list-empty',
-    prepare: ({ network }) => network.stubResponse(LIST_PATH, EMPTY_PAGE),
-    run: openList,
-  },
-  { name: 'list-error', prepare: ({ network }) => network.failRequests(LIST_PATH), run: openList },
   { name: 'content', run: openChat },
   { name: 'short-history', run: (context) => openChat(context, 'Lê Ngọc Mai') },
   { name: 'loading', prepare: ({ network }) => network.stallRequests(HISTORY_PATH), run: openChat },
   {
     name: 'empty',
-    prepare: ({ network }) => network.stubResponse(HISTORY_PATH, EMPTY_PAGE),
+    prepare: chainSteps(
+      ({ network }) => network.stubResponse(HISTORY_PATH, EMPTY_PAGE),
+      patchResponse(CONVERSATION_PATH, ({ otherMember }) => ({
+        otherMember: withLongestName(otherMember),
+      })),
+    ),
     run: openChat,
   },
   { name: 'error', prepare: ({ network }) => network.failRequests(HISTORY_PATH), run: openChat },
+  createNextPageScenario({ name: 'history', path: HISTORY_PATH, open: openChat }, 'failed'),
   { name: 'listing-quotes', run: openChatWithQuotes },
   { name: 'sending', prepare: dropSentMessages, run: sendText },
   {
@@ -117,17 +121,35 @@ const memberScenarios: Scenario[] = [
     },
   },
   {
+    name: 'message-menu',
+    async run(context) {
+      await openChat(context);
+      await context.page
+        .getByRole('button', { name: 'Trần Văn Minh:' })
+        .first()
+        .click({ delay: LONG_PRESS_MS });
+    },
+  },
+  {
     name: 'blocked',
-    prepare: ({ network }) => network.stubResponse(HISTORY_PATH, EMPTY_PAGE),
-    run: (context) => openChangedChat(context, () => ({ isBlocked: true, canSend: false })),
+    prepare: chainSteps(
+      ({ network }) => network.stubResponse(HISTORY_PATH, EMPTY_PAGE),
+      patchResponse(CONVERSATION_PATH, { isBlocked: true, canSend: false }),
+    ),
+    run: openChat,
   },
   {
     name: 'deleted-account',
-    run: (context) =>
-      openChangedChat(context, ({ otherMember }) => ({
-        otherMember: { ...otherMember, avatarUrl: null, isDeleted: true },
-        canSend: false,
-      })),
+    prepare: patchResponse(CONVERSATION_PATH, ({ otherMember }) => ({
+      otherMember: { ...(otherMember as object), avatarUrl: null, isDeleted: true },
+      canSend: false,
+    })),
+    run: openChat,
+  },
+  {
+    name: 'banned',
+    prepare: patchResponse(/^\/me$/, { banned: true }),
+    run: openChat,
   },
 ];
 

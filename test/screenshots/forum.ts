@@ -1,119 +1,146 @@
-import { clickButton, clickTab, fillInput } from '../support/preview/pageActions';
-import type { Scenario, ScenarioContext } from '../support/preview/Scenario';
-import { callApi } from '../support/server/callApi';
+import { EMPTY_PAGE } from '../support/preview/emptyPage';
+import {
+  chainSteps,
+  clickButton,
+  clickTab,
+  createClick,
+  fillInput,
+  waitForText,
+  type Step,
+} from '../support/preview/pageActions';
+import {
+  patchItems,
+  patchResponse,
+  repeatToLength,
+  withLongestName,
+  type Changes,
+} from '../support/preview/patchResponses';
+import type { Scenario } from '../support/preview/Scenario';
+import {
+  createListStateScenarios,
+  createNextPageScenario,
+  createPageScenarios,
+} from '../support/preview/stateScenarios';
 
-interface Thread {
-  id: string;
-  title: string;
-  replyCount: number;
-  imageUrls: string[];
-  author: object;
-}
+const LIST_PATH = /^\/threads$/;
+const THREAD_PATH = /^\/threads\/[^/]+$/;
+const REPLIES_PATH = /\/replies$/;
 
-const EMPTY_PAGE = { items: [], nextCursor: null };
-const openForum = (context: ScenarioContext) => clickTab(context, 'Forum');
+const openForum: Step = (context) => clickTab(context, 'Forum');
+const openThread = chainSteps(openForum, (context) => clickButton(context, 'Nấu phở bò'));
+const openOwnThread = chainSteps(openForum, (context) => clickButton(context, 'Lần đầu phỏng vấn'));
+const openMenu = createClick('common.more');
+const openForm = chainSteps(openForum, createClick('forum.newThread'));
+const list = { name: 'list', path: LIST_PATH, open: openForum };
 
-async function findSampleThread({ server }: ScenarioContext): Promise<Thread> {
-  const { items } = await callApi<{ items: Thread[] }>(server, 'GET /threads');
-  const thread = items.find(({ imageUrls, replyCount }) => imageUrls.length > 0 && replyCount > 0);
-  if (!thread) throw new Error('No sample thread has images and replies');
-  return thread;
-}
-
-async function openThread(context: ScenarioContext) {
-  await openForum(context);
-  await clickButton(context, (await findSampleThread(context)).title);
-}
-
-async function openThreadMenu(context: ScenarioContext) {
-  await openThread(context);
-  await clickButton(context, context.t('common.more'));
-}
-
-async function openForm(context: ScenarioContext) {
-  await openForum(context);
-  await clickButton(context, context.t('forum.newThread'));
-}
-
-async function stubLongestText(context: ScenarioContext) {
-  const sample = await findSampleThread(context);
-  const author = { ...sample.author, displayName: 'Nguyễn Thị Phương '.repeat(3).slice(0, 40) };
-  const thread = {
-    ...sample,
-    author,
-    title: `${sample.title} `.repeat(9).slice(0, 120),
-    replyCount: 1234,
-  };
-  await context.network.stubResponse(/^\/threads$/, { ...EMPTY_PAGE, items: [thread] });
-}
+const longestThread: Changes = ({ author }) => ({
+  author: withLongestName(author),
+  title: repeatToLength('Nấu phở bò bằng nguyên liệu mua ở siêu thị Nhật. ', 120),
+  replyCount: 1234,
+});
+const withoutBody = patchResponse(THREAD_PATH, { body: '', imageUrls: [] });
 
 export const scenarios: Scenario[] = [
-  { name: 'list', run: openForum },
+  ...createListStateScenarios(list),
+  createNextPageScenario(list, 'loading'),
+  createNextPageScenario(list, 'failed'),
   {
-    name: 'list-loading',
-    prepare: ({ network }) => network.stallRequests('/threads'),
+    name: 'list-longest-text',
+    prepare: patchItems(LIST_PATH, longestThread, { status: 'hidden' }),
     run: openForum,
   },
-  {
-    name: 'list-empty',
-    prepare: ({ network }) => network.stubResponse('/threads', EMPTY_PAGE),
-    run: openForum,
-  },
-  {
-    name: 'list-error',
-    prepare: ({ network }) => network.failRequests('/threads'),
-    run: openForum,
-  },
-  { name: 'list-longest-text', prepare: stubLongestText, run: openForum },
   {
     name: 'list-no-match',
     async run(context) {
-      await openForum(context);
-      await clickButton(context, context.t('common.search'));
+      await chainSteps(openForum, createClick('common.search'))(context);
       await fillInput(context, context.t('forum.search'), 'xyzxyz');
-      await context.page.getByText(context.t('common.noMatch')).waitFor();
+      await waitForText(context, context.t('common.noMatch'));
     },
   },
   { name: 'thread', account: 'member', run: openThread },
+  ...createPageScenarios({ name: 'thread', path: THREAD_PATH, open: openThread }),
   {
-    name: 'thread-offline',
-    async run(context) {
-      await openThread(context);
-      await context.page.getByRole('link').nth(1).waitFor();
-      await clickButton(context, context.t('common.back'));
-      await context.network.goOffline();
-      await clickButton(context, (await findSampleThread(context)).title);
-    },
-  },
-  {
-    name: 'thread-removed',
-    prepare: ({ network }) => network.failRequests('/threads/', { status: 404, code: 'not_found' }),
+    name: 'thread-longest-text',
+    prepare: patchResponse(THREAD_PATH, longestThread),
     run: openThread,
   },
   {
-    name: 'image-viewer',
-    async run(context) {
-      await openThread(context);
-      const total = (await findSampleThread(context)).imageUrls.length;
-      await clickButton(context, context.t('images.open', { position: 1, total }));
-    },
+    name: 'thread-hidden',
+    account: 'moderator',
+    prepare: chainSteps(
+      patchResponse(THREAD_PATH, { status: 'hidden', imageUrls: [], replyCount: 0 }),
+      ({ network }) => network.stubResponse(REPLIES_PATH, EMPTY_PAGE),
+    ),
+    run: openThread,
   },
-  { name: 'thread-menu-moderator', account: 'moderator', run: openThreadMenu },
+  {
+    name: 'replies',
+    account: 'moderator',
+    prepare: chainSteps(
+      withoutBody,
+      patchItems(
+        REPLIES_PATH,
+        ({ author }) => ({ author: { ...(author as object), isDeleted: true }, body: 'Cảm ơn!' }),
+        ({ author }) => ({ author: withLongestName(author), status: 'hidden' }),
+      ),
+    ),
+    run: openOwnThread,
+  },
+  {
+    name: 'reply-banned',
+    account: 'banned',
+    prepare: chainSteps(
+      patchResponse(THREAD_PATH, { imageUrls: [], replyCount: 0 }),
+      ({ network }) => network.stubResponse(REPLIES_PATH, EMPTY_PAGE, { method: 'GET' }),
+    ),
+    run: chainSteps(
+      openThread,
+      (context) => fillInput(context, context.t('forum.replyPlaceholder'), 'Cảm ơn bạn nhé!'),
+      createClick('forum.sendReply'),
+      (context) => waitForText(context, context.t('common.errorCodes.account_restricted')),
+    ),
+  },
+  {
+    name: 'reply-edit',
+    account: 'secondMember',
+    run: chainSteps(
+      openOwnThread,
+      (context) => waitForText(context, 'Không cần vest'),
+      ({ page, t }) =>
+        page
+          .getByRole('button', { name: t('common.more') })
+          .nth(1)
+          .click(),
+      createClick('common.edit'),
+    ),
+  },
+  {
+    name: 'image-viewer',
+    run: chainSteps(openThread, (context) =>
+      clickButton(context, context.t('images.open', { position: 1, total: 1 })),
+    ),
+  },
+  { name: 'thread-menu-moderator', account: 'moderator', run: chainSteps(openThread, openMenu) },
+  {
+    name: 'thread-deletion',
+    account: 'member',
+    run: chainSteps(openOwnThread, openMenu, createClick('common.delete')),
+  },
   {
     name: 'report-sheet',
-    account: 'moderator',
-    async run(context) {
-      await openThreadMenu(context);
-      await clickButton(context, context.t('content.report.title'));
-    },
+    account: 'member',
+    run: chainSteps(openThread, openMenu, createClick('content.report.title')),
+  },
+  { name: 'form-guest', run: openForm },
+  {
+    name: 'form-edit',
+    account: 'member',
+    run: chainSteps(openOwnThread, openMenu, createClick('common.edit')),
   },
   {
     name: 'form-errors',
     account: 'member',
-    async run(context) {
-      await openForm(context);
-      await clickButton(context, context.t('forum.publish'));
-    },
+    run: chainSteps(openForm, createClick('forum.publish')),
   },
   {
     name: 'form-upload-failed',
@@ -123,13 +150,6 @@ export const scenarios: Scenario[] = [
       await context.network.failRequests(/^\/media$/, { status: 503, code: 'storage_unavailable' });
       await clickButton(context, context.t('images.add'));
       await context.pickImages(() => clickButton(context, context.t('images.library')), 2);
-    },
-  },
-  {
-    name: 'profile',
-    async run(context) {
-      await openThread(context);
-      await context.page.getByRole('link').first().click();
     },
   },
 ];

@@ -1,7 +1,17 @@
 import { createListScenarios } from '../support/preview/createListScenarios';
-import { clickButton, fillInput, waitForText } from '../support/preview/pageActions';
+import {
+  chainSteps,
+  clickButton,
+  createClick,
+  fillInput,
+  waitForText,
+} from '../support/preview/pageActions';
+import { patchItems, patchResponse, repeatToLength } from '../support/preview/patchResponses';
 import type { Scenario, ScenarioContext } from '../support/preview/Scenario';
-import { callApi } from '../support/server/callApi';
+import { createOfflineScenario, createPageScenarios } from '../support/preview/stateScenarios';
+
+const LIST_PATH = /^\/jobs$/;
+const JOB_PATH = /^\/jobs\/[^/]+$/;
 
 const openList = (context: ScenarioContext) => clickButton(context, context.t('home.tiles.Jobs'));
 
@@ -25,24 +35,25 @@ async function filterList(context: ScenarioContext) {
   await clickButton(context, context.t('common.search'));
 }
 
-async function stubLongestText({ server, network }: ScenarioContext) {
-  const { items } = await callApi<{ items: { id: string }[] }>(server, 'GET /jobs');
-  const job = {
-    ...(await callApi<object>(server, `GET /jobs/${items[0]?.id}`)),
-    title: 'Vận hành máy tiện CNC, hỗ trợ visa. '.repeat(4).slice(0, 120),
-    employer: '株式会社三河日の出精密工業'.repeat(8).slice(0, 100),
-    contact: `https://mikawa-hinode.example/${'tuyendung'.repeat(30)}`,
-    hourlyWageJpy: 100_000,
-    monthlySalaryJpy: 10_000_000,
-  };
-  await network.stubResponse(/^\/jobs$/, { items: [job], nextCursor: null });
-  await network.stubResponse('/jobs/', job);
-}
+const LONGEST_JOB = {
+  title: repeatToLength('Vận hành máy tiện CNC, hỗ trợ visa. ', 120),
+  employer: repeatToLength('株式会社三河日の出精密工業', 100),
+  contact: repeatToLength('https://mikawa-hinode.example/', 300),
+  hourlyWageJpy: 100_000,
+  monthlySalaryJpy: 10_000_000,
+};
 
 export const scenarios: Scenario[] = [
   ...createListScenarios({ path: '/jobs', openList, searchKey: 'jobs.search' }),
+  createOfflineScenario({ name: 'list', path: LIST_PATH, open: openList }),
+  {
+    name: 'list-baito',
+    run: chainSteps(openList, ({ page, t }) =>
+      page.getByRole('tab', { name: t('jobs.kinds.baito') }).click(),
+    ),
+  },
   { name: 'list-filtered', run: filterList },
-  { name: 'list-longest-text', prepare: stubLongestText, run: openList },
+  { name: 'list-longest-text', prepare: patchItems(LIST_PATH, LONGEST_JOB), run: openList },
   {
     name: 'prefecture-sheet',
     async run(context) {
@@ -53,7 +64,7 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'job', run: openJob },
-  { name: 'job-longest-text', prepare: stubLongestText, run: openJob },
+  { name: 'job-longest-text', prepare: patchResponse(JOB_PATH, LONGEST_JOB), run: openJob },
   {
     name: 'job-closed',
     async run(context) {
@@ -62,20 +73,18 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'job-offline',
-    async run(context) {
-      await openJob(context);
-      await waitForText(context, context.t('jobs.scamWarning'));
-      await clickButton(context, context.t('common.back'));
-      await context.network.goOffline();
-      await clickButton(context, 'Vận hành máy tiện');
-    },
+    name: 'job-description',
+    run: chainSteps(openJob, ({ page }) =>
+      page.getByRole('link', { name: 'Trần Văn Minh' }).scrollIntoViewIfNeeded(),
+    ),
   },
   {
-    name: 'job-removed',
-    prepare: ({ network }) => network.failRequests('/jobs/', { status: 404, code: 'not_found' }),
+    name: 'job-hidden',
+    account: 'secondMember',
+    prepare: patchResponse(JOB_PATH, { status: 'hidden' }),
     run: openJob,
   },
+  ...createPageScenarios({ name: 'job', path: JOB_PATH, open: openJob }),
   {
     name: 'job-menu-author',
     account: 'secondMember',
@@ -85,6 +94,16 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'form', account: 'member', run: openForm },
+  {
+    name: 'form-edit',
+    account: 'secondMember',
+    run: chainSteps(
+      openJob,
+      createClick('common.more'),
+      createClick('common.edit'),
+      ({ page, t }) => page.getByText(t('jobs.hints.expiresAt')).scrollIntoViewIfNeeded(),
+    ),
+  },
   {
     name: 'form-errors',
     account: 'member',

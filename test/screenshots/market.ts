@@ -2,46 +2,46 @@ import { createListScenarios } from '../support/preview/createListScenarios';
 import {
   chainSteps,
   createClick,
-  type Step,
   clickButton,
   fillInput,
   waitForText,
 } from '../support/preview/pageActions';
+import { patchItems, patchResponse, repeatToLength } from '../support/preview/patchResponses';
 import type { Scenario } from '../support/preview/Scenario';
-import { callApi } from '../support/server/callApi';
+import {
+  createNextPageScenario,
+  createOfflineScenario,
+  createPageScenarios,
+} from '../support/preview/stateScenarios';
+
+const LIST_PATH = /^\/listings$/;
+const LISTING_PATH = /^\/listings\/[^/]+$/;
 
 const openList = createClick('home.tiles.Market');
 const openListing = chainSteps(openList, (context) => clickButton(context, 'Xe đạp mamachari'));
 const openForm = chainSteps(openList, createClick('market.newListing.classified'));
-const openShopsTab = chainSteps(openList, ({ page, t }) =>
-  page.getByRole('tab', { name: t('market.kinds.item') }).click(),
-);
-const openShop = chainSteps(openShopsTab, (context) => clickButton(context, 'Tạp hóa Quê Mình'));
+const list = { name: 'list', path: LIST_PATH, open: openList };
 
-/** Serves the newest listing with `changes`, on its page and as the whole grid. */
-function stubListing(changes: object, ...otherChanges: object[]): Step {
-  return async ({ server, network }) => {
-    const { items } = await callApi<{ items: { id: string }[] }>(server, 'GET /listings');
-    const listing = await callApi<object>(server, `GET /listings/${items[0]?.id}`);
-    const variants = [changes, ...otherChanges].map((fields) => ({ ...listing, ...fields }));
-    await network.stubResponse(/^\/listings$/, { items: variants, nextCursor: null });
-    await network.stubResponse('/listings/', variants[0]);
-  };
-}
-
-const stubLongestText = stubListing(
-  {
-    title: 'Xe đạp mamachari 26 inch, có giỏ và khóa. '.repeat(3).slice(0, 120),
-    priceJpy: null,
-    priceVnd: 999_999_999_999,
-  },
-  { id: 'both', priceJpy: 999_999_999, priceVnd: 999_999_999_999 },
-  { id: 'no-photo', photoUrls: [], thumbnailUrl: null },
-);
+const LONGEST_LISTING = {
+  title: repeatToLength('Xe đạp mamachari 26 inch, có giỏ và khóa. ', 120),
+  priceJpy: null,
+  priceVnd: 999_999_999_999,
+};
 
 export const scenarios: Scenario[] = [
   ...createListScenarios({ path: '/listings', openList, searchKey: 'market.search' }),
-  { name: 'list-longest-text', prepare: stubLongestText, run: openList },
+  createOfflineScenario(list),
+  createNextPageScenario(list, 'failed'),
+  {
+    name: 'list-longest-text',
+    prepare: patchItems(LIST_PATH, LONGEST_LISTING, {
+      priceJpy: 999_999_999,
+      priceVnd: 999_999_999_999,
+      photoUrls: [],
+      thumbnailUrl: null,
+    }),
+    run: openList,
+  },
   {
     name: 'list-filtered',
     async run(context) {
@@ -61,45 +61,39 @@ export const scenarios: Scenario[] = [
     }),
   },
   { name: 'listing-seller', account: 'secondMember', run: openListing },
-  { name: 'listing-longest-text', prepare: stubLongestText, run: openListing },
+  {
+    name: 'listing-longest-text',
+    prepare: patchResponse(LISTING_PATH, LONGEST_LISTING),
+    run: openListing,
+  },
   {
     name: 'listing-sold-without-photos',
-    prepare: stubListing({ status: 'sold', photoUrls: [] }),
+    prepare: patchResponse(LISTING_PATH, { status: 'sold', photoUrls: [] }),
     run: openListing,
   },
   {
     name: 'listing-hidden',
     account: 'moderator',
-    prepare: stubListing({ status: 'hidden' }),
+    prepare: patchResponse(LISTING_PATH, { status: 'hidden' }),
     run: openListing,
   },
+  ...createPageScenarios({ name: 'listing', path: LISTING_PATH, open: openListing }),
   {
-    name: 'listing-loading',
-    prepare: ({ network }) => network.stallRequests('/listings/'),
-    run: openListing,
+    name: 'message-seller',
+    account: 'moderator',
+    run: chainSteps(openListing, createClick('market.messageSeller'), (context) =>
+      waitForText(context, context.t('chat.safetyHint')),
+    ),
   },
   {
-    name: 'listing-offline',
-    run: chainSteps(openListing, async (context) => {
-      await waitForText(context, context.t('market.seller'));
-      await clickButton(context, context.t('common.back'));
-      await context.network.goOffline();
-      await clickButton(context, 'Xe đạp mamachari');
-    }),
+    name: 'form-edit',
+    account: 'secondMember',
+    run: chainSteps(openListing, createClick('common.more'), createClick('common.edit')),
   },
   { name: 'form', account: 'member', run: openForm },
   {
     name: 'form-errors',
     account: 'member',
     run: chainSteps(openForm, createClick('market.publish')),
-  },
-  { name: 'shops-tab', run: openShopsTab },
-  { name: 'shops', run: chainSteps(openShopsTab, createClick('common.seeAll')) },
-  { name: 'shop-owner', account: 'secondMember', run: openShop },
-  { name: 'shop-item', run: chainSteps(openShop, (context) => clickButton(context, 'Nước mắm')) },
-  {
-    name: 'shop-form',
-    account: 'member',
-    run: chainSteps(openShopsTab, createClick('market.shop.open')),
   },
 ];

@@ -6,10 +6,21 @@ import {
   fillInput,
   waitForText,
 } from '../support/preview/pageActions';
+import {
+  patchItems,
+  patchResponse,
+  repeatToLength,
+  withLongestName,
+} from '../support/preview/patchResponses';
 import type { Scenario, ScenarioContext } from '../support/preview/Scenario';
-import { callApi } from '../support/server/callApi';
+import {
+  createListStateScenarios,
+  createNextPageScenario,
+  createPageScenarios,
+} from '../support/preview/stateScenarios';
 
-const EMPTY_PAGE = { items: [], nextCursor: null };
+const LIST_PATH = /^\/places$/;
+const PLACE_PATH = /^\/places\/[^/]+$/;
 /** A click during the animation makes the browser scroll the sheet's container. */
 const SHEET_OPENING_MS = 1500;
 const AGENCY = 'Du học Ánh Dương';
@@ -30,45 +41,26 @@ async function scrollToEnd(context: ScenarioContext) {
   await context.page.mouse.wheel(0, 560);
 }
 
-async function stubLongestText({ server, network }: ScenarioContext) {
-  const { items } = await callApi<{ items: { id: string }[] }>(server, 'GET /places?q=anh+duong');
-  const place = {
-    ...(await callApi<object>(server, `GET /places/${items[0]?.id}`)),
-    name: `${AGENCY} `.repeat(8).slice(0, 120),
-    address: '18 Duy Tân, phường Dịch Vọng Hậu, '.repeat(9).slice(0, 300),
-    website: `https://${'anhduong'.repeat(10)}.example`,
-    ratingCount: 12_345,
-    distanceKm: 3670.4,
-  };
-  await network.stubResponse(/^\/places$/, { ...EMPTY_PAGE, items: [place] });
-  await network.stubResponse(/^\/places\/[^/]+$/, place);
-}
+const LONGEST_PLACE = {
+  name: repeatToLength(`${AGENCY} `, 120),
+  address: repeatToLength('18 Duy Tân, phường Dịch Vọng Hậu, ', 300),
+  website: `https://${'anhduong'.repeat(10)}.example`,
+  ratingAvg: 4.5,
+  ratingCount: 12_345,
+  distanceKm: 3670.4,
+};
 
 const visitAgency = createPlaceVisit(AGENCY);
 const openForm = chainSteps(openPlaces, createClick('places.add'));
-const openPeople = chainSteps(openPlaces, createClick('people.title'));
+const list = { name: 'list', path: LIST_PATH, open: openPlaces };
 
 export const scenarios: Scenario[] = [
-  { name: 'list', run: openPlaces },
+  ...createListStateScenarios(list),
+  createNextPageScenario(list, 'failed'),
   { name: 'list-nearest', account: 'moderator', prepare: locateInTokyo, run: openPlaces },
   {
     name: 'list-location-blocked',
     run: chainSteps(openPlaces, createClick('places.location.enable')),
-  },
-  {
-    name: 'list-loading',
-    prepare: ({ network }) => network.stallRequests('/places'),
-    run: openPlaces,
-  },
-  {
-    name: 'list-empty',
-    prepare: ({ network }) => network.stubResponse('/places', EMPTY_PAGE),
-    run: openPlaces,
-  },
-  {
-    name: 'list-error',
-    prepare: ({ network }) => network.failRequests('/places'),
-    run: openPlaces,
   },
   {
     name: 'list-no-match',
@@ -78,30 +70,34 @@ export const scenarios: Scenario[] = [
       await waitForText(context, context.t('common.noMatch'));
     },
   },
-  { name: 'list-longest-text', prepare: stubLongestText, run: openPlaces },
+  { name: 'list-longest-text', prepare: patchItems(LIST_PATH, LONGEST_PLACE), run: openPlaces },
   { name: 'place', run: visitAgency },
-  { name: 'place-reviews', account: 'member', run: chainSteps(visitAgency, scrollToEnd) },
+  {
+    name: 'place-reviews',
+    account: 'member',
+    prepare: patchItems(/\/reviews$/, {}, ({ author }) => ({ author: withLongestName(author) })),
+    run: chainSteps(visitAgency, scrollToEnd),
+  },
   {
     name: 'place-company',
     account: 'moderator',
     run: chainSteps(createPlaceVisit('Sông Hàn'), scrollToEnd),
+  },
+  {
+    name: 'place-without-reviews',
+    run: chainSteps(createPlaceVisit('高田馬場', 'JP'), scrollToEnd),
   },
   { name: 'place-station', run: createPlaceVisit('高田馬場', 'JP') },
   {
     name: 'place-zoomed-out',
     run: chainSteps(createPlaceVisit('Mai Vàng'), createClick('places.zoomOut')),
   },
-  { name: 'place-longest-text', prepare: stubLongestText, run: visitAgency },
   {
-    name: 'place-offline',
-    run: chainSteps(
-      visitAgency,
-      (context) => waitForText(context, 'Lê Ngọc Mai'),
-      createClick('common.back'),
-      ({ network }) => network.goOffline(),
-      (context) => clickButton(context, AGENCY),
-    ),
+    name: 'place-longest-text',
+    prepare: patchResponse(PLACE_PATH, LONGEST_PLACE),
+    run: visitAgency,
   },
+  ...createPageScenarios({ name: 'place', path: PLACE_PATH, open: visitAgency }),
   {
     name: 'review-edit',
     account: 'member',
@@ -128,29 +124,17 @@ export const scenarios: Scenario[] = [
     account: 'moderator',
     run: chainSteps(openForm, createClick('places.add')),
   },
-  { name: 'people', account: 'member', prepare: locateInTokyo, run: openPeople },
-  { name: 'people-without-location', account: 'secondMember', run: openPeople },
   {
-    name: 'people-consent',
-    account: 'member',
-    run: chainSteps(openPeople, ({ page }) => page.getByRole('switch').click()),
-  },
-  {
-    name: 'people-empty',
-    account: 'member',
-    prepare: ({ network }) => network.stubResponse('/people', EMPTY_PAGE),
-    run: openPeople,
-  },
-  {
-    name: 'people-loading',
-    account: 'member',
-    prepare: ({ network }) => network.stallRequests('/people'),
-    run: openPeople,
-  },
-  {
-    name: 'people-error',
-    account: 'member',
-    prepare: ({ network }) => network.failRequests('/people'),
-    run: openPeople,
+    name: 'form-coordinates',
+    account: 'moderator',
+    async run(context) {
+      await openForm(context);
+      await fillInput(context, context.t('places.fields.coordinates'), '21.0285, 105.8542');
+      await clickButton(context, context.t('places.fields.useDevice'));
+      await context.page
+        .getByText(context.t('places.location.blocked'))
+        .last()
+        .scrollIntoViewIfNeeded();
+    },
   },
 ];
