@@ -65,7 +65,7 @@ export const chat = defineTranslations({
     removeQuote: '出品の引用を外す',
     listingUnavailable: 'この出品は表示できません',
     viewListing: '出品を見る',
-    blocked: 'このメンバーをブロックしています。',
+    blocked: 'ブロック中です。',
     deleted: '相手が退会したため、返信できません。',
     errorCodes: { recipient_unavailable: '現在、このメンバーにはメッセージを送れません。' },
   },

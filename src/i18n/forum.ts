@@ -40,7 +40,7 @@ export const forum = defineTranslations({
     search: '投稿を検索',
     closeSearch: '検索を閉じる',
     empty: 'まだ投稿がありません',
-    emptyHint: '日本での仕事や暮らし、勉強について、最初の質問や体験を投稿してみましょう。',
+    emptyHint: '日本での仕事や暮らしについて、質問や体験を投稿してみましょう。',
     newThread: '投稿する',
     editThread: '投稿を編集',
     publish: '公開する',

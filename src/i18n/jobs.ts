@@ -113,7 +113,7 @@ export const jobs = defineTranslations({
       workplace: '住所または最寄り駅',
       wage: '時給と月給のどちらか、または両方を入力します。',
       contact: '電話番号、メールアドレス、URLのいずれか1つ。誰でも閲覧できます。',
-      expiresAt: 'この日（日本時間）を過ぎると募集終了になります。',
+      expiresAt: 'この日（日本時間）を過ぎると終了します。',
     },
     vacancy: {
       prefecture: '都道府県',

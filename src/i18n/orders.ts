@@ -76,7 +76,7 @@ export const orders = defineTranslations({
     units: { people: '名', months: 'か月' },
     hints: {
       field: '例：食品製造',
-      deadline: 'この日（ベトナム時間）を過ぎると募集終了になります。',
+      deadline: 'この日（ベトナム時間）を過ぎると終了します。',
       requirements: '年齢、健康状態、経験、日本語力、選考方法など。',
       totalFeeVnd: '出国までに本人が支払うすべての費用。',
     },

@@ -31,7 +31,7 @@ export const people = defineTranslations({
   },
   ja: {
     title: '近くの人',
-    locationOffer: '位置情報を使うと距離がわかります。都市から探すこともできます。',
+    locationOffer: '位置情報を使うと、近い人から表示します。',
     allCities: 'すべての地域',
     chooseCity: '都市で探す',
     distance: '{{km}} km',

@@ -89,7 +89,7 @@ export const places = defineTranslations({
     },
     search: '名前や住所で検索',
     empty: 'スポットはまだありません',
-    emptyHint: '運営が登録した学校や会社、駅、スーパーがここに表示されます。',
+    emptyHint: '学校や会社、駅、スーパーなどがここに表示されます。',
     switchTo: { VN: 'ベトナムで探す', JP: '日本で探す' },
     locationOffer: '名前順です。位置情報を使うと近い順になります。',
     location: {

@@ -71,7 +71,7 @@ it('shows an edited price', async () => {
 it('labels a sold listing and removes it from the grid', async () => {
   const app = await openOwnListing();
   await pressButton(app, app.t('market.changeStatus.sold'));
-  expect(await screen.findByText(app.t('market.statuses.sold'))).toBeVisible();
+  expect(await screen.findByText(app.t('content.statuses.sold'))).toBeVisible();
   await pressButton(app, app.t('common.back'));
   expect(await screen.findByText(app.t('market.empty.classified'))).toBeVisible();
 });

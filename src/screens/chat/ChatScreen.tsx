@@ -11,7 +11,7 @@ import { isConnectionError } from '../../api/requestError';
 import { AuthorAvatar, useAuthorName } from '../../components/content/Author';
 import { KeyboardSafeView } from '../../components/KeyboardSafeView';
 import { Screen } from '../../components/Screen';
-import { QueryView } from '../../components/states/QueryView';
+import { PendingState, QueryView } from '../../components/states/QueryView';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedQuery, type PagedQuery } from '../../hooks/usePagedQuery';
@@ -109,9 +109,7 @@ export function ChatScreen({ route }: StaticScreenProps<{ id: string; listing?: 
       {conversation ? (
         <ChatBody key={id} conversation={conversation} history={history} listing={listing} />
       ) : (
-        <QueryView query={{ ...query, refetch: refetchChat }} skeleton={<ChatSkeleton />}>
-          {() => null}
-        </QueryView>
+        <PendingState query={{ ...query, refetch: refetchChat }} skeleton={<ChatSkeleton />} />
       )}
     </Screen>
   );

@@ -54,7 +54,7 @@ export function Composer({ conversationId, listingToQuote, isReady, onSend }: Co
   return (
     <View>
       {listing && (
-        <View className="px-3 py-2">
+        <View className="border-t border-border px-3 py-2">
           <ListingCard
             {...listing}
             caption={listing.priceText}
@@ -71,7 +71,7 @@ export function Composer({ conversationId, listingToQuote, isReady, onSend }: Co
         </View>
       )}
       {image && (
-        <View className="flex-row px-3 py-2">
+        <View className="flex-row border-t border-border px-3 py-2">
           <UploadTile key={image.key} purpose="chat" {...getTileProps(image)} />
         </View>
       )}

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Share, View } from 'react-native';
 import type { Conversation, Message } from '../../api/chat';
 import { useAuthorName } from '../../components/content/Author';
+import { StatusTag } from '../../components/content/StatusTag';
 import { useContentActions } from '../../components/content/useContentActions';
-import type { MenuAction } from '../../components/sheets/useActionMenu';
-import { useOptionSheet } from '../../components/sheets/useOptionSheet';
-import { Tag } from '../../components/Tag';
+import { useActionMenu, type MenuAction } from '../../components/sheets/useActionMenu';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { QuotedListing } from './ListingCard';
@@ -29,7 +28,7 @@ export function StoredMessage({
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const getAuthorName = useAuthorName();
-  const chooseOption = useOptionSheet();
+  const openMenu = useActionMenu();
   const isOwn = message.senderId !== otherMember.id;
   const isHidden = message.status === 'hidden';
   const safetyActions = useContentActions({
@@ -46,12 +45,6 @@ export function StoredMessage({
   };
   const actions = [...(message.text ? [shareAction] : []), ...(isOwn ? [] : safetyActions)];
 
-  async function openMenu() {
-    const options = actions.map(({ label, icon }, index) => ({ label, icon, value: index }));
-    const index = await chooseOption({ options });
-    if (index !== undefined) actions[index]?.onPress();
-  }
-
   return (
     <MessageBubble
       isOwn={isOwn}
@@ -60,11 +53,11 @@ export function StoredMessage({
       imageUrl={message.imageUrl}
       thumbnailUrl={message.thumbnailUrl}
       quote={message.listingId !== null && <QuotedListing listing={message.listing} />}
-      onOpenMenu={actions.length > 0 ? openMenu : undefined}
+      onOpenMenu={actions.length > 0 ? () => openMenu(actions) : undefined}
     >
       {isHidden && (
         <View>
-          <Tag tone="warning" label={t('content.statuses.hidden')} />
+          <StatusTag status="hidden" />
         </View>
       )}
       {isLastInGroup && (

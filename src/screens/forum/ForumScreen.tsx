@@ -74,6 +74,8 @@ export function ForumScreen() {
         onChange={setTopic}
       />
       <PagedList
+        // Another topic starts at its first row.
+        key={topic}
         query={query}
         getKey={(thread) => thread.id}
         renderItem={renderThread}

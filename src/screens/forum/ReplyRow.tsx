@@ -4,10 +4,7 @@ import { View } from 'react-native';
 import { fieldRules } from '../../api/fieldRules';
 import { useDeleteReplyMutation, useUpdateReplyMutation } from '../../api/forum';
 import type { Schemas } from '../../api/types';
-import { AuthorLink } from '../../components/content/Author';
-import { ContentMenuButton } from '../../components/content/ContentMenuButton';
-import { StatusTag } from '../../components/content/StatusTag';
-import { usePostCaption } from '../../components/content/usePostCaption';
+import { CommentRow } from '../../components/content/CommentRow';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { useSheet } from '../../components/sheets/SheetContext';
@@ -36,7 +33,6 @@ function ReplyEditForm({ reply, onSaved }: { reply: Reply; onSaved: () => void }
 export const ReplyRow = memo(function ReplyRow({ reply }: { reply: Reply }) {
   const { t } = useTranslation();
   const openSheet = useSheet();
-  const caption = usePostCaption(reply);
   const [deleteReply] = useDeleteReplyMutation();
 
   function editReply() {
@@ -47,23 +43,13 @@ export const ReplyRow = memo(function ReplyRow({ reply }: { reply: Reply }) {
   }
 
   return (
-    <View className="gap-1 pb-3.5 pl-4 pt-2">
-      <View className="flex-row items-center gap-1 pr-1.5">
-        <View className="flex-1 flex-row">
-          <AuthorLink author={reply.author} caption={caption} />
-        </View>
-        <StatusTag status={reply.status} />
-        <ContentMenuButton
-          color="tertiary"
-          targetType="reply"
-          targetId={reply.id}
-          author={reply.author}
-          isHidden={reply.status === 'hidden'}
-          onEdit={editReply}
-          onDelete={() => deleteReply(reply.id).unwrap()}
-        />
-      </View>
-      <LookupText className="pl-[46px] pr-4">{reply.body}</LookupText>
-    </View>
+    <CommentRow
+      comment={reply}
+      targetType="reply"
+      onEdit={editReply}
+      onDelete={() => deleteReply(reply.id).unwrap()}
+    >
+      <LookupText>{reply.body}</LookupText>
+    </CommentRow>
   );
 });

@@ -54,6 +54,7 @@ export function ThreadFormScreen({ route }: ThreadFormProps) {
           {...form.getField('body')}
           label={t('forum.fields.body')}
           hint={t('forum.fields.bodyHint')}
+          isOptional
           multiline
         />
         <ImageField {...form.getField('imageUrls')} label={t('forum.fields.images')} isOptional />

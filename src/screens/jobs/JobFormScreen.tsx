@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen';
 import { getToday } from '../../lib/vacancy';
 import { useEmploymentTypeOptions } from './useEmploymentTypeOptions';
 import { useJobForm, type JobFormParams } from './useJobForm';
-import { useKindOptions } from './useKindOptions';
+import { useJobKindOptions } from './useJobKindOptions';
 import { YenField } from './vacancy/YenField';
 
 const LEVEL_OPTIONS = (['N5', 'N4', 'N3', 'N2', 'N1'] as const).map((level) => ({
@@ -19,7 +19,7 @@ const LEVEL_OPTIONS = (['N5', 'N4', 'N3', 'N2', 'N1'] as const).map((level) => (
 
 export function JobFormScreen({ route }: StaticScreenProps<JobFormParams>) {
   const { t } = useTranslation();
-  const kindOptions = useKindOptions();
+  const kindOptions = useJobKindOptions();
   const typeOptions = useEmploymentTypeOptions();
   const form = useJobForm(route.params);
   const isEdit = route.params.job !== undefined;

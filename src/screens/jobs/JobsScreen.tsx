@@ -17,7 +17,7 @@ import { useMemberAction } from '../../hooks/useMemberAction';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { JobRow } from './JobRow';
 import { useJobFilters } from './useJobFilters';
-import { useKindOptions } from './useKindOptions';
+import { useJobKindOptions } from './useJobKindOptions';
 
 const renderJob = (job: Schemas['JobSummary']) => <JobRow job={job} />;
 
@@ -25,7 +25,7 @@ export function JobsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runMemberAction = useMemberAction();
-  const kindOptions = useKindOptions();
+  const kindOptions = useJobKindOptions();
   const [kind, setKind] = useState<Schemas['JobKind']>('japanese');
   const { params, q, isFiltered, clearAll, barProps } = useJobFilters();
   const query = usePagedQuery(

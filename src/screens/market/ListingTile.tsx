@@ -3,12 +3,12 @@ import Images from 'lucide-react-native/icons/images';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
+import { StatusTag } from '../../components/content/StatusTag';
 import { Icon } from '../../components/Icon';
 import { RemoteImage } from '../../components/RemoteImage';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../hooks/useFormatters';
-import { SaleStatusTag } from './SaleStatusTag';
 import { useCityName } from './useCityName';
 import { usePriceTexts } from './usePriceTexts';
 
@@ -32,7 +32,7 @@ export function ListingTile({ listing }: { listing: Schemas['ListingSummary'] })
           className={`aspect-square rounded-tag ${listing.status === 'active' ? 'opacity-100' : 'opacity-50'}`}
         />
         <View className="absolute left-2 top-2 flex-row">
-          <SaleStatusTag status={listing.status} />
+          <StatusTag status={listing.status} />
         </View>
         {photoCount > 1 && (
           <View

@@ -50,7 +50,7 @@ export function CompanyOrders({ placeId }: { placeId: string }) {
       <SectionTitle title={t('orders.companyOrders')} />
       {orders.slice(0, rowCount).map((order) => (
         <Fragment key={order.id}>
-          <OrderRow order={order} />
+          <OrderRow order={order} isOnCompanyPage />
           <Divider />
         </Fragment>
       ))}

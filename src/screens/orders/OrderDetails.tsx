@@ -17,7 +17,7 @@ import { useLanguage } from '../../store/hooks';
 import { LookupText } from '../dictionary/LookupText';
 import { VacancyHeader } from '../jobs/vacancy/VacancyHeader';
 import { CompanyRow } from './CompanyRow';
-import { OpeningsTag } from './OrderRow';
+import { OpeningsTag } from './OpeningsTag';
 
 const MONTHS_PER_YEAR = 12;
 

@@ -2,22 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { Tag } from '../../components/Tag';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getLocalName } from '../../lib/getLocalName';
 import { getVacancy } from '../../lib/vacancy';
 import { useLanguage } from '../../store/hooks';
 import { VacancyRow } from '../jobs/vacancy/VacancyRow';
+import { OpeningsTag } from './OpeningsTag';
 
-type OrderProps = { order: Schemas['Order'] };
-
-export function OpeningsTag({ order }: OrderProps) {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  return <Tag label={t('orders.openings', { total: formatNumber(order.openings) })} />;
+interface OrderRowProps {
+  order: Schemas['Order'];
+  /** Omits the company's name. */
+  isOnCompanyPage?: boolean;
 }
 
-export const OrderRow = memo(function OrderRow({ order }: OrderProps) {
+export const OrderRow = memo(function OrderRow({ order, isOnCompanyPage }: OrderRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
@@ -26,7 +24,11 @@ export const OrderRow = memo(function OrderRow({ order }: OrderProps) {
   return (
     <VacancyRow
       title={order.field}
-      subtitle={order.company ? `${prefectureName} · ${order.company.name}` : prefectureName}
+      subtitle={
+        order.company && !isOnCompanyPage
+          ? `${prefectureName} · ${order.company.name}`
+          : prefectureName
+      }
       wages={{ monthlySalaryJpy: order.salaryJpy }}
       vacancy={getVacancy(order)}
       tags={<OpeningsTag order={order} />}

@@ -13,8 +13,8 @@ import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveForm } from '../../hooks/useLeaveForm';
 import { formatCoordinates, parseCoordinates } from '../../lib/coordinates';
-import { usePlaceOptions } from './categories';
 import { CoordinatesField } from './CoordinatesField';
+import { usePlaceOptions } from './usePlaceOptions';
 
 type Place = Schemas['Place'];
 

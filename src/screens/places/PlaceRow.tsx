@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Formatters } from '../../lib/formatters';
-import { CATEGORY_ICONS } from './categories';
+import { CATEGORY_ICONS } from './categoryIcons';
 import { RatingSummary } from './RatingSummary';
 
 function formatDistance(distanceKm: number, { formatNumber }: Formatters): string {

@@ -21,10 +21,10 @@ import { RowsSkeleton } from '../../components/states/Skeleton';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useCurrentUser } from '../../store/hooks';
-import { usePlaceOptions } from './categories';
 import { LocationNotice } from './LocationNotice';
 import { PlaceRow } from './PlaceRow';
 import { useDevicePosition } from './useDevicePosition';
+import { usePlaceOptions } from './usePlaceOptions';
 
 /** Vietnam lies west of this longitude, and Japan east of it. */
 const DIVIDING_LONGITUDE = 120;
@@ -115,7 +115,7 @@ export function PlacesScreen() {
       />
       <PagedList
         // A new filter or order starts at the first row.
-        key={[...listKey, q].join()}
+        key={listKey.join()}
         query={query}
         header={header}
         getKey={(place) => place.id}

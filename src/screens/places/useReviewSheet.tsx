@@ -10,7 +10,7 @@ import { PendingState } from '../../components/states/QueryView';
 import { useToast } from '../../components/Toast';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useForm } from '../../hooks/useForm';
-import { StarsField } from './Stars';
+import { StarsField } from './StarsField';
 
 function ReviewForm({ place, onSent }: { place: Schemas['Place']; onSent: () => void }) {
   const { t } = useTranslation();

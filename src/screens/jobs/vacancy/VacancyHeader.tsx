@@ -26,7 +26,7 @@ export function VacancyHeader({ title, wages, vacancy, tags }: VacancyHeaderProp
       {vacancy.status === 'hidden' && <HiddenNotice />}
       <View className="flex-row flex-wrap gap-1.5">
         {tags}
-        <VacancyTag vacancy={vacancy} />
+        {vacancy.status !== 'hidden' && <VacancyTag vacancy={vacancy} />}
       </View>
       <LookupText role="heading" variant="screenTitle">
         {title}

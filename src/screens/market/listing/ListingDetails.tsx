@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Schemas } from '../../../api/types';
 import { AuthorLink } from '../../../components/content/Author';
 import { HiddenNotice } from '../../../components/content/HiddenNotice';
+import { StatusTag } from '../../../components/content/StatusTag';
 import { usePostCaption } from '../../../components/content/usePostCaption';
 import { Divider } from '../../../components/Divider';
 import { Icon } from '../../../components/Icon';
@@ -12,7 +13,6 @@ import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { LookupText } from '../../dictionary/LookupText';
 import { DongEstimate } from '../../rates/DongEstimate';
-import { SaleStatusTag } from '../SaleStatusTag';
 import { ShopRow } from '../shop/ShopRow';
 import { useCityName } from '../useCityName';
 import { usePriceTexts } from '../usePriceTexts';
@@ -27,7 +27,7 @@ function ListingPrice({ listing }: { listing: Schemas['Listing'] }) {
         <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit className="shrink">
           {mainPrice}
         </Text>
-        {status !== 'hidden' && <SaleStatusTag status={status} />}
+        {status !== 'hidden' && <StatusTag status={status} />}
       </View>
       {secondPrice !== undefined && <Text color="secondary">{secondPrice}</Text>}
       {!!priceJpy && priceVnd === null && <DongEstimate yenAmount={priceJpy} />}

@@ -4,7 +4,8 @@ import { Screen } from '../../../components/Screen';
 import { QueryScrollView } from '../../../components/states/QueryView';
 import { PageSkeleton, SkeletonBlock } from '../../../components/states/Skeleton';
 import { useCachedQuery } from '../../../hooks/useCachedQuery';
-import { ListingBottomBar, ListingHeaderActions } from './ListingActions';
+import { ListingActions } from './ListingActions';
+import { ListingBottomBar } from './ListingBottomBar';
 import { ListingDetails } from './ListingDetails';
 import { useGallerySize } from './PhotoGallery';
 
@@ -22,7 +23,7 @@ export function ListingScreen({ route }: StaticScreenProps<{ id: string }>) {
   const query = useCachedQuery(['listing', id], useGetListingQuery(id));
   const listing = query.data;
   return (
-    <Screen actions={listing && <ListingHeaderActions listing={listing} />}>
+    <Screen actions={listing && <ListingActions listing={listing} />}>
       <QueryScrollView query={query} skeleton={<ListingSkeleton />}>
         {(data) => <ListingDetails listing={data} />}
       </QueryScrollView>

@@ -6,7 +6,7 @@ import { useFindShopOfOwnerQuery, useLazyFindShopOfOwnerQuery } from '../../../a
 import { FloatingButton } from '../../../components/FloatingButton';
 import { useMemberAction } from '../../../hooks/useMemberAction';
 import { useAppStore, useCurrentUser } from '../../../store/hooks';
-import { useOpenShop } from './ShopRow';
+import { useOpenShop } from './useOpenShop';
 
 /** Leads to the member's shop, or to the form that opens one. */
 export function OwnShopButton() {

@@ -20,7 +20,8 @@ import { useCurrentUser } from '../../../store/hooks';
 import { LookupText } from '../../dictionary/LookupText';
 import { ListingGrid } from '../ListingGrid';
 import { ShopActions } from './ShopActions';
-import { ShopCaption, ShopCover } from './ShopRow';
+import { ShopCaption } from './ShopCaption';
+import { ShopCover } from './ShopCover';
 
 function ShopProfile({ shop }: { shop: Schemas['Shop'] }) {
   const { t } = useTranslation();

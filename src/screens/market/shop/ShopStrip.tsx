@@ -2,19 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useListShopsInfiniteQuery } from '../../../api/market';
-import type { QueryParams } from '../../../api/types';
+import type { QueryParams, Schemas } from '../../../api/types';
+import { StatusTag } from '../../../components/content/StatusTag';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { GUTTER } from '../../../theme/tokens';
-import { SaleStatusTag } from '../SaleStatusTag';
 import { useCityName } from '../useCityName';
-import { ShopCover, useOpenShop, type ShopProps } from './ShopRow';
+import { ShopCover } from './ShopCover';
+import { useOpenShop } from './useOpenShop';
 
 const MAX_SHOP_COUNT = 10;
 
-function ShopTile({ shop }: ShopProps) {
+function ShopTile({ shop }: { shop: Schemas['ShopSummary'] }) {
   const openShop = useOpenShop();
   const cityName = useCityName(shop.city);
   return (
@@ -33,7 +34,7 @@ function ShopTile({ shop }: ShopProps) {
             {cityName}
           </Text>
         ) : (
-          <SaleStatusTag status={shop.status} />
+          <StatusTag status={shop.status} />
         )}
       </View>
     </Touchable>

@@ -70,7 +70,7 @@ export function buildLandPath(rings: Position[][], viewport: Viewport): string {
     .join('');
 }
 
-function checkOverlap(first: Box, second: Box): boolean {
+function areBoxesOverlapping(first: Box, second: Box): boolean {
   return (
     first.left < second.left + second.width &&
     second.left < first.left + first.width &&
@@ -99,7 +99,7 @@ export function layOutCityLabels(
     box.top >= 0 &&
     box.left + box.width <= viewport.width &&
     box.top + box.height <= viewport.height &&
-    !obstacles.some((other) => checkOverlap(box, other));
+    !obstacles.some((other) => areBoxesOverlapping(box, other));
 
   return cities.flatMap(({ name, ...position }) => {
     const { x, y } = projectPosition(position, viewport);
