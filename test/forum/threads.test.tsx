@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { chooseMenuAction, fillField, openTab, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createMember } from '../support/server/accounts';
+import { createMember, createModerator } from '../support/server/accounts';
 import { callApi } from '../support/server/callApi';
 import { runSql } from '../support/server/runSql';
 import { createReply, createThread } from '../support/server/threads';
@@ -138,4 +138,17 @@ it('opens the thread from the notification of a reply', async () => {
   await pressButton(app, `${app.t('me.rows.Notifications')}, 1`);
   await pressButton(app, /Sakura/);
   expect(await screen.findByRole('heading', { name: TITLE })).toBeVisible();
+});
+
+it('tells the author of a hidden thread that it takes no replies', async () => {
+  const author = await createMember(server);
+  const thread = await createThread(server, author, TITLE);
+  const app = await openForum(author);
+  await screen.findByText(TITLE);
+  await callApi(server, 'POST /moderation/decisions', {
+    token: (await createModerator(server)).token,
+    body: { targetType: 'thread', targetId: thread.id, decision: 'hide' },
+  });
+  await pressButton(app, new RegExp(TITLE));
+  expect(await screen.findByText(app.t('forum.repliesClosed'))).toBeVisible();
 });

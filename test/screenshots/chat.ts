@@ -4,6 +4,7 @@ import {
   patchItems,
   patchResponse,
   repeatToLength,
+  withDeletedAccount,
   withLongestName,
 } from '../support/preview/patchResponses';
 import type { Scenario, ScenarioContext } from '../support/preview/Scenario';
@@ -141,7 +142,7 @@ const memberScenarios: Scenario[] = [
   {
     name: 'deleted-account',
     prepare: patchResponse(CONVERSATION_PATH, ({ otherMember }) => ({
-      otherMember: { ...(otherMember as object), avatarUrl: null, isDeleted: true },
+      otherMember: withDeletedAccount(otherMember),
       canSend: false,
     })),
     run: openChat,

@@ -12,6 +12,7 @@ import {
   patchItems,
   patchResponse,
   repeatToLength,
+  withDeletedAccount,
   withLongestName,
   type Changes,
 } from '../support/preview/patchResponses';
@@ -80,7 +81,7 @@ export const scenarios: Scenario[] = [
       withoutBody,
       patchItems(
         REPLIES_PATH,
-        ({ author }) => ({ author: { ...(author as object), isDeleted: true }, body: 'Cảm ơn!' }),
+        ({ author }) => ({ author: withDeletedAccount(author), body: 'Cảm ơn!' }),
         ({ author }) => ({ author: withLongestName(author), status: 'hidden' }),
       ),
     ),

@@ -11,6 +11,7 @@ import {
   patchItems,
   patchResponse,
   repeatToLength,
+  withDeletedAccount,
   withLongestName,
 } from '../support/preview/patchResponses';
 import type { Scenario } from '../support/preview/Scenario';
@@ -55,7 +56,7 @@ export const scenarios: Scenario[] = [
   { name: 'list-error', run: createSearch(({ network }) => network.failRequests(LIST_PATH)) },
   { name: 'shop-owner', account: 'secondMember', run: openShop },
   ...createPageScenarios({ name: 'shop', path: SHOP_PATH, open: openShop }),
-  { name: 'shop-empty', account: 'secondMember', prepare: stubNoItems, run: openShop },
+  { name: 'shop-empty', account: 'secondMember', prepare: chainSteps(stubNoItems, patchResponse(SHOP_PATH, { itemCount: 0 })), run: openShop },
   {
     name: 'shop-closed',
     prepare: chainSteps(
@@ -65,7 +66,7 @@ export const scenarios: Scenario[] = [
         itemCount: 0,
         description: '',
         thumbnailUrl: null,
-        owner: { ...(owner as object), avatarUrl: null, isDeleted: true },
+        owner: withDeletedAccount(owner),
       })),
     ),
     run: openShop,

@@ -63,6 +63,8 @@ export function ThreadScreen({ route }: StaticScreenProps<{ id: string }>) {
       </Screen>
     );
   }
+
+  const isOpen = thread.status === 'visible';
   return (
     <Screen actions={<ThreadActions thread={thread} />}>
       <KeyboardSafeView>
@@ -78,11 +80,11 @@ export function ThreadScreen({ route }: StaticScreenProps<{ id: string }>) {
           skeleton={<RowsSkeleton rowCount={2} avatarSize={36} />}
           empty={
             <Text color="tertiary" className="p-8 text-center">
-              {t('forum.noReplies')}
+              {t(isOpen ? 'forum.noReplies' : 'forum.repliesClosed')}
             </Text>
           }
         />
-        {thread.status === 'visible' && (
+        {isOpen && (
           <ReplyBar threadId={id} onSent={() => void revealSentReply()} />
         )}
       </KeyboardSafeView>

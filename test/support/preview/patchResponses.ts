@@ -41,3 +41,8 @@ export const LONGEST_DISPLAY_NAME = repeatToLength('Nguyễn Thị Phương ', 4
 export function withLongestName(author: unknown): Fields {
   return { ...(author as Fields), displayName: LONGEST_DISPLAY_NAME };
 }
+
+/** For `Changes` of a post: its author, after the account was deleted. */
+export function withDeletedAccount(author: unknown): Fields {
+  return { ...(author as Fields), avatarUrl: null, isDeleted: true };
+}

@@ -1,5 +1,5 @@
 import { EMPTY_PAGE } from './emptyPage';
-import { chainSteps, waitForText, type Step } from './pageActions';
+import { chainSteps, type Step } from './pageActions';
 import { patchResponse } from './patchResponses';
 import type { Scenario } from './Scenario';
 
@@ -74,7 +74,8 @@ export function createNextPageScenario(
   state: 'loading' | 'failed',
 ): Scenario {
   const cursor = 'next-page';
-  const waitForRetry: Step = (context) => waitForText(context, context.t('common.retryNextPage'));
+  const revealRetryButton: Step = ({ page, t }) =>
+    page.getByText(t('common.retryNextPage')).evaluate((label) => label.scrollIntoView({ block: 'center' }));
   return {
     name: `${name}-next-page-${state}`,
     account,
@@ -89,6 +90,6 @@ export function createNextPageScenario(
           (route) => (state === 'failed' ? route.abort() : undefined),
         ),
     ),
-    run: state === 'failed' ? chainSteps(open, waitForRetry) : open,
+    run: state === 'failed' ? chainSteps(open, revealRetryButton) : open,
   };
 }

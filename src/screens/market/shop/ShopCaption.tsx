@@ -7,9 +7,11 @@ import { useCityName } from '../useCityName';
 export function ShopCaption({ shop }: { shop: Schemas['ShopSummary'] }) {
   const { t } = useTranslation();
   const total = useFormatters().formatNumber(shop.itemCount);
+  const cityName = useCityName(shop.city);
   return (
     <Text variant="caption" color="tertiary">
-      {useCityName(shop.city)} · {t('market.shop.itemCount', { total })}
+      {cityName}
+{shop.itemCount > 0 && ` · ${t('market.shop.itemCount', { total })}`}
     </Text>
   );
 }

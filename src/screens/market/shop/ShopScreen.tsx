@@ -23,7 +23,7 @@ import { ShopActions } from './ShopActions';
 import { ShopCaption } from './ShopCaption';
 import { ShopCover } from './ShopCover';
 
-function ShopProfile({ shop }: { shop: Schemas['Shop'] }) {
+function ShopProfile({ shop, hasItems }: { shop: Schemas['Shop']; hasItems: boolean }) {
   const { t } = useTranslation();
   return (
     <>
@@ -42,7 +42,7 @@ function ShopProfile({ shop }: { shop: Schemas['Shop'] }) {
         <AuthorLink author={shop.owner} caption={t('market.shop.owner')} />
       </View>
       <Divider />
-      {shop.status !== 'closed' && <SectionTitle title={t('market.shop.items')} />}
+      {hasItems && <SectionTitle title={t('market.shop.items')} />}
     </>
   );
 }
@@ -75,7 +75,7 @@ export function ShopScreen({ route }: StaticScreenProps<{ id: string }>) {
       {shop ? (
         <ListingGrid
           query={{ ...itemQuery, refetch }}
-          header={<ShopProfile shop={shop} />}
+          header={<ShopProfile shop={shop} hasItems={itemQuery.data?.length !== 0} />}
           empty={<NoItemsState isClosed={shop.status === 'closed'} isOwner={isOwner} />}
           hasFloatingButton={isOwner}
         />
