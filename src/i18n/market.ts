@@ -110,7 +110,7 @@ export const market = defineTranslations({
     },
     filters: {
       currency: '価格の通貨',
-      currencyHint: '為替レートがあれば、もう一方の通貨の出品も換算して探します。',
+      currencyHint: 'レートがあれば、他の通貨も換算して探します。',
       minPrice: '価格の下限',
       maxPrice: '価格の上限',
       maxPriceHint: '0を入力すると無料の品だけを表示します。',

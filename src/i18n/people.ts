@@ -31,13 +31,13 @@ export const people = defineTranslations({
   },
   ja: {
     title: '近くの人',
-    locationOffer: '位置情報を使うと、近い人から表示します。',
+    locationOffer: '位置情報を使うと近い順になります。',
     allCities: 'すべての地域',
     chooseCity: '都市で探す',
     distance: '{{km}} km',
     underOneKm: '1 km未満',
     empty: 'まだ誰もいません',
-    emptyHint: '表示に同意したメンバーだけが、この一覧に表示されます。',
+    emptyHint: '同意したメンバーだけが表示されます。',
     emptyCity: '{{city}}にはまだ誰もいません',
     visibility: {
       title: '自分を表示する',

@@ -118,3 +118,12 @@ it.each([
   const app = await submitNewPlace(coordinates);
   expect(await screen.findByText(app.t(`errorCodes.${code}`))).toBeVisible();
 });
+
+it('confirms typed coordinates in Japanese when that is the language', async () => {
+  const session = await createModerator(server);
+  const app = await renderApp({ serverUrl: server.serverUrl, session, language: 'ja' });
+  await openTab(app, 'Places');
+  await pressButton(app, app.t('places.add'));
+  await fillField(app, app.t('places.fields.coordinates'), '21.0285, 105.8542');
+  expect(await screen.findByText('緯度 21.02850、経度 105.85420')).toBeVisible();
+});

@@ -20,7 +20,7 @@ defineJourneys({
         await clickButton(context, t('forum.publish'));
         await fillInput(context, t('forum.replyPlaceholder'), 'Mình đã tìm ra cách.');
         await clickButton(context, t('forum.sendReply'));
-        await waitForText(context, t('forum.replyCount', { count: 1 }));
+        await waitForText(context, t('forum.replyCount', { total: 1 }));
       },
     },
     {

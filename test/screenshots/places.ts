@@ -75,7 +75,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'place-reviews',
     account: 'member',
-    prepare: patchItems(/\/reviews$/, {}, ({ author }) => ({ author: withLongestName(author) })),
+    prepare: patchItems(/\/reviews$/, ({ author }) => ({ author: withLongestName(author) })),
     run: chainSteps(visitAgency, scrollToEnd),
   },
   {

@@ -56,7 +56,12 @@ export const scenarios: Scenario[] = [
   { name: 'list-error', run: createSearch(({ network }) => network.failRequests(LIST_PATH)) },
   { name: 'shop-owner', account: 'secondMember', run: openShop },
   ...createPageScenarios({ name: 'shop', path: SHOP_PATH, open: openShop }),
-  { name: 'shop-empty', account: 'secondMember', prepare: chainSteps(stubNoItems, patchResponse(SHOP_PATH, { itemCount: 0 })), run: openShop },
+  {
+    name: 'shop-empty',
+    account: 'secondMember',
+    prepare: chainSteps(stubNoItems, patchResponse(SHOP_PATH, { itemCount: 0 })),
+    run: openShop,
+  },
   {
     name: 'shop-closed',
     prepare: chainSteps(

@@ -8,10 +8,12 @@ import { Divider } from '../../components/Divider';
 import { ImageGrid } from '../../components/images/ImageGrid';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Tag } from '../../components/Tag';
+import { useFormatters } from '../../hooks/useFormatters';
 import { LookupText } from '../dictionary/LookupText';
 
 export function ThreadPost({ thread }: { thread: Schemas['Thread'] }) {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const caption = usePostCaption(thread);
   return (
     <>
@@ -29,7 +31,10 @@ export function ThreadPost({ thread }: { thread: Schemas['Thread'] }) {
       </View>
       <Divider />
       {thread.replyCount > 0 && (
-        <SectionTitle isSubtle title={t('forum.replyCount', { count: thread.replyCount })} />
+        <SectionTitle
+          isSubtle
+          title={t('forum.replyCount', { total: formatNumber(thread.replyCount) })}
+        />
       )}
     </>
   );

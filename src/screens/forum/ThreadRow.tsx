@@ -55,7 +55,7 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Schemas['
           <Text
             variant="caption"
             color="tertiary"
-            aria-label={t('forum.replyCount', { count: thread.replyCount })}
+            aria-label={t('forum.replyCount', { total: formatNumber(thread.replyCount) })}
           >
             {formatNumber(thread.replyCount)}
           </Text>

@@ -84,9 +84,7 @@ export function ThreadScreen({ route }: StaticScreenProps<{ id: string }>) {
             </Text>
           }
         />
-        {isOpen && (
-          <ReplyBar threadId={id} onSent={() => void revealSentReply()} />
-        )}
+        {isOpen && <ReplyBar threadId={id} onSent={() => void revealSentReply()} />}
       </KeyboardSafeView>
     </Screen>
   );

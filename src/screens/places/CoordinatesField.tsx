@@ -42,8 +42,9 @@ export function CoordinatesField({
         hint={
           position
             ? t('places.fields.parsedCoordinates', {
-                lat: position.lat.toFixed(5),
-                lng: position.lng.toFixed(5),
+                latitude: position.lat.toFixed(5),
+                // i18next reads an option named `lng` as the language.
+                longitude: position.lng.toFixed(5),
               })
             : t('places.fields.coordinatesHint')
         }

@@ -21,7 +21,9 @@ export function createOfflineScenario({ name, path, open, account }: ScreenReque
       const { page, network } = context;
       const response = page.waitForResponse((each) => path.test(new URL(each.url()).pathname));
       await Promise.all([response, open(context)]);
-      await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+      // The spinner of a next page, an SVG, stays.
+      const skeleton = page.getByRole('progressbar').filter({ hasNot: page.locator('svg') });
+      await skeleton.first().waitFor({ state: 'hidden' });
       await network.dropRequests('/');
       await page.reload();
       // A phone has its fonts bundled, whereas the browser downloads them.
@@ -75,7 +77,9 @@ export function createNextPageScenario(
 ): Scenario {
   const cursor = 'next-page';
   const revealRetryButton: Step = ({ page, t }) =>
-    page.getByText(t('common.retryNextPage')).evaluate((label) => label.scrollIntoView({ block: 'center' }));
+    page
+      .getByText(t('common.retryNextPage'))
+      .evaluate((label) => label.scrollIntoView({ block: 'center' }));
   return {
     name: `${name}-next-page-${state}`,
     account,

@@ -11,6 +11,7 @@ import { Divider } from '../../../components/Divider';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
+import { useCurrentUser } from '../../../store/hooks';
 import { LookupText } from '../../dictionary/LookupText';
 import { DongEstimate } from '../../rates/DongEstimate';
 import { ShopRow } from '../shop/ShopRow';
@@ -40,6 +41,7 @@ export function ListingDetails({ listing }: { listing: Schemas['Listing'] }) {
   const caption = usePostCaption(listing);
   const cityName = useCityName(listing.city);
   const { photoUrls, description, shop } = listing;
+  const canBuy = useCurrentUser()?.id !== listing.sellerId && listing.status === 'active';
   return (
     <>
       {listing.status === 'hidden' && <HiddenNotice className="mx-4 mb-3" />}
@@ -68,8 +70,8 @@ export function ListingDetails({ listing }: { listing: Schemas['Listing'] }) {
         </>
       )}
       <View className="gap-4 px-4 pt-4">
-        <Notice tone="warning" icon={ShieldAlert} message={t('market.safetyNote')} />
         {description !== '' && <LookupText variant="prose">{description}</LookupText>}
+        {canBuy && <Notice tone="warning" icon={ShieldAlert} message={t('market.safetyNote')} />}
       </View>
     </>
   );

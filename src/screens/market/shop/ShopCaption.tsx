@@ -11,7 +11,7 @@ export function ShopCaption({ shop }: { shop: Schemas['ShopSummary'] }) {
   return (
     <Text variant="caption" color="tertiary">
       {cityName}
-{shop.itemCount > 0 && ` · ${t('market.shop.itemCount', { total })}`}
+      {shop.itemCount > 0 && ` · ${t('market.shop.itemCount', { total })}`}
     </Text>
   );
 }
