@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../clock.js';
 import type { Config } from '../config.js';
 import type { Context } from '../context.js';
 import type { Database } from '../database/pool.js';
+import { runStatement } from '../database/query.js';
 import { RateLimitError } from './errors.js';
 
 /** Allows `max` uses per subject in each window. Limits with the same `name` share a counter. */
@@ -46,5 +47,7 @@ export async function refundRateLimit(database: Database, limit: RateLimit, subj
 }
 
 export async function deleteExpiredRateLimits({ database, clock }: Context): Promise<void> {
-  await database.query('DELETE FROM rate_limits WHERE expire < $1', [clock.now().getTime()]);
+  await runStatement(database, 'DELETE FROM rate_limits WHERE expire < $1', [
+    clock.now().getTime(),
+  ]);
 }

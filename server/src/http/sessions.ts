@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '../clock.js';
 import type { Queryable } from '../database/pool.js';
-import { queryOptionalRow } from '../database/query.js';
+import { queryOptionalRow, runStatement } from '../database/query.js';
 
 /** A session expires after this long without use. */
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
@@ -21,7 +21,8 @@ function hashToken(token: string): Buffer {
 /** Returns the bearer token. Only its hash is stored. */
 export async function createSession(database: Queryable, userId: string, now: Date) {
   const token = randomBytes(32).toString('base64url');
-  await database.query(
+  await runStatement(
+    database,
     'INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)',
     [hashToken(token), userId, addMilliseconds(now, SESSION_LIFETIME_MS)],
   );
@@ -46,7 +47,7 @@ export async function findViewerByToken(
   const { expiresAt, ...viewer } = row;
   const extendedExpiry = addMilliseconds(now, SESSION_LIFETIME_MS);
   if (extendedExpiry.getTime() - Date.parse(expiresAt) > DAY_MS) {
-    await database.query('UPDATE sessions SET expires_at = $2 WHERE id = $1', [
+    await runStatement(database, 'UPDATE sessions SET expires_at = $2 WHERE id = $1', [
       viewer.sessionId,
       extendedExpiry,
     ]);

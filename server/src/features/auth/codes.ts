@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { addMilliseconds, MINUTE_MS } from '../../clock.js';
 import type { Dependencies } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { ApiError, RateLimitError } from '../../http/errors.js';
 import type { Language } from '../../http/language.js';
 import { computeKeyedHash } from '../../keyedHash.js';
@@ -39,7 +39,8 @@ export async function assertCooldownElapsed({ database, clock }: Dependencies, e
  */
 async function storeCode({ database, clock }: Dependencies, emailHash: Buffer, codeHash: Buffer) {
   const now = clock.now();
-  const { rowCount } = await database.query(
+  const { rowCount } = await runStatement(
+    database,
     `INSERT INTO sign_in_codes (email_hash, code_hash, remaining_attempts, sent_at)
      VALUES ($1, $2, 0, $3)
      ON CONFLICT (email_hash) DO UPDATE SET code_hash = $2, remaining_attempts = 0, sent_at = $3
@@ -61,10 +62,13 @@ export async function sendCode(context: Dependencies, email: string, language: L
   } catch (error) {
     context.logger.error({ err: error }, 'Cannot send mail through SMTP_URL');
     // Without the row there is no cooldown, so the user can retry at once.
-    await context.database.query('DELETE FROM sign_in_codes WHERE email_hash = $1', [emailHash]);
+    await runStatement(context.database, 'DELETE FROM sign_in_codes WHERE email_hash = $1', [
+      emailHash,
+    ]);
     throw new ApiError(503, 'mail_unavailable', 'The code could not be sent; try again');
   }
-  await context.database.query(
+  await runStatement(
+    context.database,
     'UPDATE sign_in_codes SET remaining_attempts = $3 WHERE email_hash = $1 AND code_hash = $2',
     [emailHash, codeHash, MAX_ATTEMPTS],
   );
@@ -88,12 +92,12 @@ export async function consumeCode(
     [emailHash, getExpiryCutoff(context), hashCode(context, email, code)],
   );
   if (!attempt?.isMatch) return false;
-  await transaction.query('DELETE FROM sign_in_codes WHERE email_hash = $1', [emailHash]);
+  await runStatement(transaction, 'DELETE FROM sign_in_codes WHERE email_hash = $1', [emailHash]);
   return true;
 }
 
 export async function deleteExpiredCodes(context: Dependencies): Promise<void> {
-  await context.database.query('DELETE FROM sign_in_codes WHERE sent_at <= $1', [
+  await runStatement(context.database, 'DELETE FROM sign_in_codes WHERE sent_at <= $1', [
     getExpiryCutoff(context),
   ]);
 }

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { Config } from '../../config.js';
 import type { Context } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryRow } from '../../database/query.js';
+import { queryRow, runStatement } from '../../database/query.js';
 import { hashEmail } from '../users/email.js';
 
 /** Returns the account's id. A ban left on the email by a deleted account moves to the new one. */
@@ -22,13 +22,13 @@ export async function findOrCreateUser(transaction: Queryable, config: Config, e
 }
 
 export async function deleteSession(database: Queryable, sessionId: string): Promise<void> {
-  await database.query('DELETE FROM sessions WHERE id = $1', [sessionId]);
+  await runStatement(database, 'DELETE FROM sessions WHERE id = $1', [sessionId]);
 }
 
 export async function deleteSessionsOfUser(database: Queryable, userId: string): Promise<void> {
-  await database.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
+  await runStatement(database, 'DELETE FROM sessions WHERE user_id = $1', [userId]);
 }
 
 export async function deleteExpiredSessions({ database, clock }: Context): Promise<void> {
-  await database.query('DELETE FROM sessions WHERE expires_at <= $1', [clock.now()]);
+  await runStatement(database, 'DELETE FROM sessions WHERE expires_at <= $1', [clock.now()]);
 }

@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { mapPage, queryPage, type PageQuery } from '../../http/pagination.js';
 import { buildAuthorSql, toAuthor, type AuthorRow } from '../users/author.js';
 
@@ -22,7 +22,8 @@ export async function listBlockedMembers(context: MemberContext, query: PageQuer
 
 /** Returns false when `blockedId` is not a user. */
 export async function insertBlock(database: Queryable, blockerId: string, blockedId: string) {
-  const { rowCount } = await database.query(
+  const { rowCount } = await runStatement(
+    database,
     `INSERT INTO blocks (blocker_id, blocked_id) SELECT $1, id FROM users WHERE id = $2
      ON CONFLICT (blocker_id, blocked_id) DO UPDATE SET created_at = blocks.created_at`,
     [blockerId, blockedId],
@@ -31,7 +32,7 @@ export async function insertBlock(database: Queryable, blockerId: string, blocke
 }
 
 export async function deleteBlock(database: Queryable, blockerId: string, blockedId: string) {
-  await database.query('DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2', [
+  await runStatement(database, 'DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2', [
     blockerId,
     blockedId,
   ]);
@@ -49,5 +50,5 @@ export async function hasBlockBetween(database: Queryable, userId: string, other
 
 /** Others' blocks on the user stay, since the user's posts stay. */
 export async function deleteBlocksByUser(database: Queryable, userId: string): Promise<void> {
-  await database.query('DELETE FROM blocks WHERE blocker_id = $1', [userId]);
+  await runStatement(database, 'DELETE FROM blocks WHERE blocker_id = $1', [userId]);
 }

@@ -1,7 +1,7 @@
 import type { Config } from '../../config.js';
 import type { Context } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow, queryRow } from '../../database/query.js';
+import { queryOptionalRow, queryRow, runStatement } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
 import { mapPage, queryPage, type PageQuery } from '../../http/pagination.js';
 import { buildVisibilitySql } from '../content/visibility.js';
@@ -130,7 +130,8 @@ export async function advanceReadSequence(
     sequence,
   }: { userId: string; conversationId: string; sequence: number },
 ): Promise<boolean> {
-  const { rowCount } = await database.query(
+  const { rowCount } = await runStatement(
+    database,
     `UPDATE conversation_members SET read_sequence = $3
      WHERE conversation_id = $1 AND user_id = $2 AND read_sequence < $3`,
     [conversationId, userId, sequence],
@@ -140,7 +141,8 @@ export async function advanceReadSequence(
 
 /** Nobody can read a conversation once both accounts are deleted. */
 export async function deleteOrphanedConversations({ database }: Context): Promise<void> {
-  await database.query(
+  await runStatement(
+    database,
     `WITH deleted_users AS (SELECT id FROM users WHERE deleted_at IS NOT NULL)
      DELETE FROM conversations
      WHERE first_member_id IN (TABLE deleted_users) AND second_member_id IN (TABLE deleted_users)`,

@@ -1,4 +1,5 @@
 import type { MemberContext } from '../../context.js';
+import { runStatement } from '../../database/query.js';
 import { runTransaction } from '../../database/transaction.js';
 import { copyOpenReportsToAuthors } from '../moderation/reports.js';
 import { lockOwnContent } from './lockContent.js';
@@ -9,6 +10,8 @@ export function deleteOwnContent(context: MemberContext, target: Target): Promis
   return runTransaction(context.database, async (transaction) => {
     const content = await lockOwnContent(transaction, context, target);
     await copyOpenReportsToAuthors(transaction, context, content);
-    await transaction.query(`DELETE FROM ${content.table} WHERE id = $1`, [target.targetId]);
+    await runStatement(transaction, `DELETE FROM ${content.table} WHERE id = $1`, [
+      target.targetId,
+    ]);
   });
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { Context, MemberContext } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryRow } from '../../database/query.js';
+import { queryRow, runStatement } from '../../database/query.js';
 import { runTransaction } from '../../database/transaction.js';
 import { idSchema } from '../../http/validation.js';
 
@@ -50,7 +50,7 @@ export function createOnce(
 }
 
 export async function deleteExpiredIdempotencyKeys({ database, clock }: Context): Promise<void> {
-  await database.query('DELETE FROM idempotency_keys WHERE created_at < $1', [
+  await runStatement(database, 'DELETE FROM idempotency_keys WHERE created_at < $1', [
     addMilliseconds(clock.now(), -KEY_RETENTION_MS),
   ]);
 }

@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { ForbiddenError, NotFoundError, requireFound } from '../../http/errors.js';
 import type { Target } from './schemas.js';
 import { buildSummariesSql, getContentType, type SummaryRow } from './summaries.js';
@@ -19,13 +19,16 @@ export async function lockContent(
   const { table, container } = contentType;
   // Deleting a container locks it and then its rows, so the opposite order would deadlock.
   if (container) {
-    await transaction.query(
+    await runStatement(
+      transaction,
       `SELECT FROM ${container.table}
        WHERE id = (SELECT ${container.column} FROM ${table} WHERE id = $1) FOR NO KEY UPDATE`,
       [targetId],
     );
   }
-  await transaction.query(`SELECT FROM ${table} WHERE id = $1 FOR NO KEY UPDATE`, [targetId]);
+  await runStatement(transaction, `SELECT FROM ${table} WHERE id = $1 FOR NO KEY UPDATE`, [
+    targetId,
+  ]);
 
   const row = await queryOptionalRow<SummaryRow>(
     transaction,

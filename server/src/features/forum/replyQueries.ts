@@ -1,7 +1,7 @@
 import type { Config } from '../../config.js';
 import type { ViewerContext } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
 import { mapPage, queryPage, type PageQuery } from '../../http/pagination.js';
 import { buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
@@ -55,12 +55,16 @@ export async function insertReply(
   database: Queryable,
   { id, threadId, authorId, body }: Pick<Reply, 'id' | 'threadId' | 'authorId' | 'body'>,
 ): Promise<void> {
-  await database.query(
+  await runStatement(
+    database,
     'INSERT INTO replies (id, thread_id, author_id, body) VALUES ($1, $2, $3, $4)',
     [id, threadId, authorId, body],
   );
 }
 
 export async function updateReply(database: Queryable, id: string, body: string): Promise<void> {
-  await database.query('UPDATE replies SET body = $2, edited_at = now() WHERE id = $1', [id, body]);
+  await runStatement(database, 'UPDATE replies SET body = $2, edited_at = now() WHERE id = $1', [
+    id,
+    body,
+  ]);
 }

@@ -2,7 +2,7 @@ import type { Config } from '../../config.js';
 import type { ViewerContext } from '../../context.js';
 import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
 import { buildFilteredListSql } from '../../http/filteredList.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
@@ -98,7 +98,8 @@ function attachImages(transaction: Queryable, { id, authorId, imageUrls }: Threa
 
 export async function insertThread(transaction: Queryable, thread: ThreadValues): Promise<void> {
   const { id, authorId, topic, title, body } = thread;
-  await transaction.query(
+  await runStatement(
+    transaction,
     `INSERT INTO threads (id, author_id, topic, title, body, search_vector)
      VALUES ($1, $2, $3, $4, $5, $6)`,
     [id, authorId, topic, title, body, buildSearchVector(title, body)],
@@ -108,7 +109,8 @@ export async function insertThread(transaction: Queryable, thread: ThreadValues)
 
 export async function updateThread(transaction: Queryable, thread: ThreadValues): Promise<void> {
   const { id, topic, title, body } = thread;
-  await transaction.query(
+  await runStatement(
+    transaction,
     `UPDATE threads SET topic = $2, title = $3, body = $4, search_vector = $5, edited_at = now()
      WHERE id = $1`,
     [id, topic, title, body, buildSearchVector(title, body)],

@@ -1,7 +1,7 @@
 import type { ViewerContext } from '../../context.js';
 import { addParameter, buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
 import { buildFilteredListSql } from '../../http/filteredList.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
@@ -126,7 +126,8 @@ export async function getJob(context: ViewerContext, id: string): Promise<Job> {
 }
 
 export async function insertJob(database: Queryable, job: JobInput & Pick<Job, 'id' | 'postedBy'>) {
-  await database.query(
+  await runStatement(
+    database,
     `INSERT INTO jobs (id, author_id, ${INPUT_COLUMNS_SQL})
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)`,
     [job.id, job.postedBy, ...toJobValues(job)],
@@ -134,7 +135,8 @@ export async function insertJob(database: Queryable, job: JobInput & Pick<Job, '
 }
 
 export async function updateJob(database: Queryable, id: string, job: JobInput): Promise<void> {
-  await database.query(
+  await runStatement(
+    database,
     `UPDATE jobs SET edited_at = now(),
        (${INPUT_COLUMNS_SQL}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
      WHERE id = $1`,
@@ -143,12 +145,16 @@ export async function updateJob(database: Queryable, id: string, job: JobInput):
 }
 
 export async function updateJobStatus(database: Queryable, id: string, status: VacancyStatus) {
-  await database.query('UPDATE jobs SET closed = $2 WHERE id = $1', [id, status === 'closed']);
+  await runStatement(database, 'UPDATE jobs SET closed = $2 WHERE id = $1', [
+    id,
+    status === 'closed',
+  ]);
 }
 
 /** Authors also write phone numbers into the description. */
 export async function closeJobsOfUser(database: Queryable, userId: string): Promise<void> {
-  await database.query(
+  await runStatement(
+    database,
     `UPDATE jobs SET closed = true, contact = NULL, description = '', search_vector = ''
      WHERE author_id = $1`,
     [userId],

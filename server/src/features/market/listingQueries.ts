@@ -2,7 +2,7 @@ import type { Config } from '../../config.js';
 import type { ViewerContext } from '../../context.js';
 import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
 import { buildFilteredListSql } from '../../http/filteredList.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
@@ -133,7 +133,8 @@ function attachPhotos(transaction: Queryable, { id, sellerId, photoUrls }: Listi
 
 /** For an item, the caller locks the shop's row first. */
 export async function insertListing(transaction: Queryable, listing: ListingValues) {
-  await transaction.query(
+  await runStatement(
+    transaction,
     `INSERT INTO listings (id, title, description, city_id, price_jpy, price_vnd, search_vector,
        author_id, shop_id, shop_hidden)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, EXISTS (SELECT FROM shops WHERE id = $9 AND hidden))`,
@@ -143,7 +144,8 @@ export async function insertListing(transaction: Queryable, listing: ListingValu
 }
 
 export async function updateListing(transaction: Queryable, listing: ListingValues) {
-  await transaction.query(
+  await runStatement(
+    transaction,
     `UPDATE listings SET title = $2, description = $3, city_id = $4, price_jpy = $5,
        price_vnd = $6, search_vector = $7, edited_at = now()
      WHERE id = $1`,
@@ -153,12 +155,13 @@ export async function updateListing(transaction: Queryable, listing: ListingValu
 }
 
 export async function updateListingStatus(database: Queryable, id: string, status: SaleStatus) {
-  await database.query('UPDATE listings SET status = $2 WHERE id = $1', [id, status]);
+  await runStatement(database, 'UPDATE listings SET status = $2 WHERE id = $1', [id, status]);
 }
 
 /** The description is where a seller publishes contact details. */
 export async function closeListingsOfUser(database: Queryable, userId: string): Promise<void> {
-  await database.query(
+  await runStatement(
+    database,
     `UPDATE listings SET status = 'closed', description = '', search_vector = ''
      WHERE author_id = $1`,
     [userId],

@@ -2,7 +2,7 @@ import type { Config } from '../../config.js';
 import type { ViewerContext } from '../../context.js';
 import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { ApiError, requireFound } from '../../http/errors.js';
 import { buildFilteredListSql } from '../../http/filteredList.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
@@ -84,7 +84,8 @@ function toColumnValues({ id, name, description, cityId }: ShopValues) {
 }
 
 export async function insertShop(transaction: Queryable, shop: ShopValues): Promise<void> {
-  const { rowCount } = await transaction.query(
+  const { rowCount } = await runStatement(
+    transaction,
     `INSERT INTO shops (id, name, description, city_id, search_vector, author_id)
      VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (author_id) DO NOTHING`,
     [...toColumnValues(shop), shop.ownerId],
@@ -94,7 +95,8 @@ export async function insertShop(transaction: Queryable, shop: ShopValues): Prom
 }
 
 export async function updateShop(transaction: Queryable, shop: ShopValues): Promise<void> {
-  await transaction.query(
+  await runStatement(
+    transaction,
     'UPDATE shops SET name = $2, description = $3, city_id = $4, search_vector = $5 WHERE id = $1',
     toColumnValues(shop),
   );

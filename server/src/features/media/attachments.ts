@@ -1,4 +1,5 @@
 import type { Queryable } from '../../database/pool.js';
+import { runStatement } from '../../database/query.js';
 import { ValidationError } from '../../http/errors.js';
 import type { MediaPurpose } from './schemas.js';
 import { parseMediaId } from './urls.js';
@@ -14,7 +15,7 @@ interface Attachments {
 }
 
 export async function detachMedia(database: Queryable, targetId: string): Promise<void> {
-  await database.query('DELETE FROM media_attachments WHERE target_id = $1', [targetId]);
+  await runStatement(database, 'DELETE FROM media_attachments WHERE target_id = $1', [targetId]);
 }
 
 /**
@@ -29,7 +30,8 @@ export async function attachMedia(
   if (urls.length === 0) return detachMedia(transaction, targetId);
 
   const mediaIds = urls.map(parseMediaId);
-  const { rowCount } = await transaction.query(
+  const { rowCount } = await runStatement(
+    transaction,
     `UPDATE media SET was_attached = true
      WHERE id = ANY($1) AND purpose = $2
        AND (owner_id = $3 OR id IN (SELECT media_id FROM media_attachments WHERE target_id = $4))`,
@@ -38,7 +40,8 @@ export async function attachMedia(
   if (rowCount !== new Set(mediaIds).size) throw new ValidationError({ [field]: 'invalid' });
 
   await detachMedia(transaction, targetId);
-  await transaction.query(
+  await runStatement(
+    transaction,
     `INSERT INTO media_attachments (target_id, media_id, position)
      SELECT $1, * FROM unnest($2::uuid[]) WITH ORDINALITY`,
     [targetId, mediaIds],

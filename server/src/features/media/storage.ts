@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Config } from '../../config.js';
 import type { Dependencies } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryRow } from '../../database/query.js';
+import { queryRow, runStatement } from '../../database/query.js';
 import { ApiError } from '../../http/errors.js';
 import { processImage } from './processImage.js';
 import type { MediaPurpose } from './schemas.js';
@@ -49,7 +49,7 @@ export async function storeImage(
     logger.error({ err: error }, 'Cannot write to MEDIA_DIRECTORY');
     await Promise.allSettled([
       deleteFiles(config, { id, purpose }),
-      database.query('DELETE FROM media WHERE id = $1', [id]),
+      runStatement(database, 'DELETE FROM media WHERE id = $1', [id]),
     ]);
     throw new ApiError(503, 'storage_unavailable', 'The image could not be stored');
   }

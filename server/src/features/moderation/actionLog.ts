@@ -1,5 +1,6 @@
 import type { MemberContext } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
+import { runStatement } from '../../database/query.js';
 import { mapPage, queryPage, type PageQuery } from '../../http/pagination.js';
 import { buildTargetSummarySql, toContentSummary, type SummaryRow } from '../content/summaries.js';
 import { buildAuthorSql, toAuthor, type AuthorRow } from '../users/author.js';
@@ -23,7 +24,8 @@ export async function logModerationAction(
   transaction: Queryable,
   { moderatorId, action, targetType, targetId, detail = '' }: NewAction,
 ): Promise<void> {
-  await transaction.query(
+  await runStatement(
+    transaction,
     `INSERT INTO moderation_actions (moderator_id, action, target_type, target_id, detail)
      VALUES ($1, $2, $3, $4, $5)`,
     [moderatorId, action, targetType, targetId, detail],

@@ -1,6 +1,6 @@
 import type { Context } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { ForbiddenError, NotFoundError, requireFound } from '../../http/errors.js';
 import { mapPage, queryPage, type PageQuery } from '../../http/pagination.js';
 import { notifyUser } from '../notifications/notifyUser.js';
@@ -36,10 +36,11 @@ export async function setBanned(
   if (banned && user.isDeleted) throw new NotFoundError('member');
   if (banned && user.role === 'moderator') throw new ForbiddenError('A moderator cannot be banned');
 
-  await transaction.query('UPDATE users SET banned = $2, banned_email_hash = NULL WHERE id = $1', [
-    userId,
-    banned,
-  ]);
+  await runStatement(
+    transaction,
+    'UPDATE users SET banned = $2, banned_email_hash = NULL WHERE id = $1',
+    [userId, banned],
+  );
   // A banned member cannot edit the profile, so could not withdraw the position.
   if (banned) await updateUser(transaction, userId, { discoverable: false });
   const target = { targetType: 'member', targetId: userId } as const;

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { MemberContext } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
+import { runStatement } from '../../database/query.js';
 import { runTransaction } from '../../database/transaction.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { idParamsSchema } from '../../http/validation.js';
@@ -92,7 +93,7 @@ export function defineEditorialRoutes<Input, Resource>(
       runTransaction(context.database, async (transaction) => {
         const target = { targetType, targetId: context.params.id };
         const { title } = await lockContent(transaction, context, target);
-        await transaction.query(`DELETE FROM ${table} WHERE id = $1`, [target.targetId]);
+        await runStatement(transaction, `DELETE FROM ${table} WHERE id = $1`, [target.targetId]);
         await logModerationAction(transaction, {
           moderatorId: context.viewer.id,
           action: 'delete',

@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow, queryRow } from '../../database/query.js';
+import { queryOptionalRow, queryRow, runStatement } from '../../database/query.js';
 import { ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { lockContent, type LockedContent } from '../content/lockContent.js';
 import { buildTargetSummarySql, listContentTypes } from '../content/summaries.js';
@@ -53,7 +53,8 @@ export async function submitReport(
   if (!content.isVisible) throw new NotFoundError(target.targetType);
   if (content.authorId === reporterId) throw new ForbiddenError('Authors cannot report themselves');
 
-  await transaction.query(
+  await runStatement(
+    transaction,
     `INSERT INTO reports (target_type, target_id, reporter_id, reason, note)
      VALUES ($1, $2, $3, $4, $5)`,
     [target.targetType, target.targetId, reporterId, reason, note],
@@ -78,7 +79,8 @@ export async function copyOpenReportsToAuthors(
       ? `SELECT id FROM ${table} WHERE ${container.column} = $3`
       : [],
   );
-  await transaction.query(
+  await runStatement(
+    transaction,
     `INSERT INTO reports (target_type, target_id, reporter_id, reason, note, created_at)
      SELECT DISTINCT ON (summary."authorId", r.reporter_id)
        'member', summary."authorId", r.reporter_id, r.reason,
@@ -97,7 +99,8 @@ export async function copyOpenReportsToAuthors(
 
 /** Returns false if the target had no open report. */
 export async function resolveReports(database: Queryable, targetId: string): Promise<boolean> {
-  const { rowCount } = await database.query(
+  const { rowCount } = await runStatement(
+    database,
     'UPDATE reports SET resolved = true WHERE target_id = $1 AND NOT resolved',
     [targetId],
   );

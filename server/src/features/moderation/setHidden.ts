@@ -1,4 +1,5 @@
 import type { Queryable } from '../../database/pool.js';
+import { runStatement } from '../../database/query.js';
 import type { LockedContent } from '../content/lockContent.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 
@@ -8,7 +9,8 @@ export async function setHidden(
   { table, targetType, targetId, authorId }: LockedContent,
   event: 'hidden' | 'auto_hidden' | 'restored',
 ): Promise<boolean> {
-  const { rowCount } = await transaction.query(
+  const { rowCount } = await runStatement(
+    transaction,
     `UPDATE ${table} SET hidden = $2 WHERE id = $1 AND hidden <> $2`,
     [targetId, event !== 'restored'],
   );

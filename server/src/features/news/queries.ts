@@ -1,7 +1,7 @@
 import type { Context, ViewerContext } from '../../context.js';
 import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
 import type { ContentType } from '../content/contentType.js';
@@ -60,7 +60,8 @@ export async function insertArticle(
   transaction: Queryable,
   article: EditorialValues<ArticleInput>,
 ) {
-  await transaction.query(
+  await runStatement(
+    transaction,
     'INSERT INTO articles (id, category, title, body) VALUES ($1, $2, $3, $4)',
     [article.id, article.category, article.title, article.body],
   );
@@ -71,7 +72,8 @@ export async function updateArticle(
   transaction: Queryable,
   article: EditorialValues<ArticleInput>,
 ) {
-  await transaction.query(
+  await runStatement(
+    transaction,
     'UPDATE articles SET category = $2, title = $3, body = $4 WHERE id = $1',
     [article.id, article.category, article.title, article.body],
   );

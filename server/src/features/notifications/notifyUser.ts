@@ -1,4 +1,5 @@
 import type { Queryable } from '../../database/pool.js';
+import { runStatement } from '../../database/query.js';
 import type { Target } from '../content/schemas.js';
 import { getNotificationKind, type NotificationEvent } from './schemas.js';
 
@@ -16,7 +17,8 @@ export async function notifyUser(
   database: Queryable,
   { userId, event, actorId, targetType, targetId, groupId }: NewNotification,
 ): Promise<void> {
-  await database.query(
+  await runStatement(
+    database,
     `INSERT INTO notifications (user_id, event, actor_id, target_type, target_id, group_id)
      SELECT id, $2, $3::uuid, $4, $5, $6 FROM users
      WHERE id = $1 AND deleted_at IS NULL AND id IS DISTINCT FROM $3

@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryRow } from '../../database/query.js';
+import { queryRow, runStatement } from '../../database/query.js';
 import { mapPage, queryPage, type PageQuery } from '../../http/pagination.js';
 import { buildTargetSummarySql, toContentSummary, type SummaryRow } from '../content/summaries.js';
 import { buildAuthorSql, toAuthor, type AuthorRow } from '../users/author.js';
@@ -58,7 +58,8 @@ export async function markNotificationsRead(
   userId: string,
   { ids, groupId }: { ids?: string[]; groupId?: string },
 ): Promise<void> {
-  await database.query(
+  await runStatement(
+    database,
     `UPDATE notifications SET is_read = true
      WHERE user_id = $1 AND NOT is_read
        AND ($2::uuid[] IS NULL OR id = ANY($2)) AND ($3::uuid IS NULL OR group_id = $3)`,
@@ -87,12 +88,12 @@ export async function updateSettings(
   userId: string,
   settings: NotificationSettings,
 ): Promise<void> {
-  await database.query('UPDATE users SET muted_notification_kinds = $2 WHERE id = $1', [
+  await runStatement(database, 'UPDATE users SET muted_notification_kinds = $2 WHERE id = $1', [
     userId,
     notificationKindSchema.options.filter((kind) => !settings[kind]),
   ]);
 }
 
 export async function deleteNotificationsOfUser(database: Queryable, userId: string) {
-  await database.query('DELETE FROM notifications WHERE user_id = $1', [userId]);
+  await runStatement(database, 'DELETE FROM notifications WHERE user_id = $1', [userId]);
 }

@@ -1,7 +1,7 @@
 import type { Context, ViewerContext } from '../../context.js';
 import { addParameter, buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow, queryRows } from '../../database/query.js';
+import { queryOptionalRow, queryRows, runStatement } from '../../database/query.js';
 import { requireFound, ValidationError } from '../../http/errors.js';
 import { buildFilteredListSql } from '../../http/filteredList.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
@@ -137,7 +137,8 @@ async function lockCompany(transaction: Queryable, { placeId }: OrderInput): Pro
 
 export async function insertOrder(transaction: Queryable, order: OrderValues): Promise<void> {
   await lockCompany(transaction, order);
-  await transaction.query(
+  await runStatement(
+    transaction,
     `INSERT INTO labour_orders (id, created_by, ${INPUT_COLUMNS_SQL})
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)`,
     [order.id, order.moderatorId, ...toOrderValues(order)],
@@ -146,7 +147,8 @@ export async function insertOrder(transaction: Queryable, order: OrderValues): P
 
 export async function updateOrder(transaction: Queryable, order: OrderValues): Promise<void> {
   await lockCompany(transaction, order);
-  await transaction.query(
+  await runStatement(
+    transaction,
     `UPDATE labour_orders SET (${INPUT_COLUMNS_SQL}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
      WHERE id = $1`,
     [order.id, ...toOrderValues(order)],
@@ -154,7 +156,7 @@ export async function updateOrder(transaction: Queryable, order: OrderValues): P
 }
 
 export async function updateOrderStatus(database: Queryable, id: string, status: VacancyStatus) {
-  await database.query('UPDATE labour_orders SET closed = $2 WHERE id = $1', [
+  await runStatement(database, 'UPDATE labour_orders SET closed = $2 WHERE id = $1', [
     id,
     status === 'closed',
   ]);

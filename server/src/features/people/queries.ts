@@ -1,6 +1,7 @@
 import type { MemberContext } from '../../context.js';
 import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
+import { runStatement } from '../../database/query.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
 import { findCity } from '../cities/cityList.js';
 import type { Position } from '../places/position.js';
@@ -56,7 +57,8 @@ export async function listPeople({ database, config, viewer }: MemberContext, qu
 
 /** Returns false, and stores nothing, unless the member has opted in. */
 export async function updatePosition(database: Queryable, userId: string, { lat, lng }: Position) {
-  const { rowCount } = await database.query(
+  const { rowCount } = await runStatement(
+    database,
     `UPDATE users SET approx_lat = round($2::numeric, 2), approx_lng = round($3::numeric, 2)
      WHERE id = $1 AND discoverable`,
     [userId, lat, lng],

@@ -1,6 +1,6 @@
 import type { ViewerContext } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { NotFoundError, requireFound } from '../../http/errors.js';
 import { buildIsSavedSql } from '../saved/queries.js';
 import { listCitiesWithin } from './nearbyCities.js';
@@ -62,7 +62,8 @@ export async function insertPlace(
   database: Queryable,
   place: PlaceInput & Pick<Place, 'id' | 'createdBy'>,
 ): Promise<void> {
-  await database.query(
+  await runStatement(
+    database,
     `INSERT INTO places (id, created_by, ${INPUT_COLUMNS_SQL})
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)`,
     [place.id, place.createdBy, ...toPlaceValues(place)],
@@ -70,7 +71,8 @@ export async function insertPlace(
 }
 
 export async function updatePlace(database: Queryable, id: string, place: PlaceInput) {
-  const { rowCount } = await database.query(
+  const { rowCount } = await runStatement(
+    database,
     `UPDATE places SET edited_at = now(),
        (${INPUT_COLUMNS_SQL}) = ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
      WHERE id = $1`,

@@ -1,7 +1,7 @@
 import type { Config } from '../../config.js';
 import type { ViewerContext } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { mapPage, queryPage, type PageQuery } from '../../http/pagination.js';
 import { buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
 import { buildAuthorSql, toAuthor, type AuthorRow } from '../users/author.js';
@@ -42,7 +42,8 @@ export async function upsertReview(
   database: Queryable,
   { placeId, userId, stars, text }: ReviewInput & Pick<Review, 'placeId' | 'userId'>,
 ): Promise<void> {
-  await database.query(
+  await runStatement(
+    database,
     `INSERT INTO reviews (place_id, author_id, stars, text) VALUES ($1, $2, $3, $4)
      ON CONFLICT (author_id, place_id) DO UPDATE SET stars = $3, text = $4, edited_at = now()
      WHERE (reviews.stars, reviews.text) <> ($3, $4)`,

@@ -1,6 +1,6 @@
 import { isChangedRow, type CsvInput, type ImportPlan } from '../../csv/importPlan.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryRows } from '../../database/query.js';
+import { queryRows, runStatement } from '../../database/query.js';
 import { ApiError } from '../../http/errors.js';
 import { parseRatesCsv } from './parseRatesCsv.js';
 import type { PlannedQuote, Quote } from './schemas.js';
@@ -13,7 +13,7 @@ const INCOMING_QUOTES_SQL = `json_to_recordset($1)
 
 /** Makes other writers wait, so that a plan holds until the transaction ends. Reads continue. */
 export async function lockQuotes(transaction: Queryable): Promise<void> {
-  await transaction.query('LOCK TABLE rate_quotes IN SHARE ROW EXCLUSIVE MODE');
+  await runStatement(transaction, 'LOCK TABLE rate_quotes IN SHARE ROW EXCLUSIVE MODE');
 }
 
 /**
@@ -88,7 +88,8 @@ export async function storeQuotes(
   isJumpConfirmed: boolean,
 ): Promise<void> {
   if (!isJumpConfirmed) assertNoJumps(rows);
-  await transaction.query(
+  await runStatement(
+    transaction,
     `INSERT INTO rate_quotes (code, at, buy_vnd, sell_vnd) SELECT * FROM ${INCOMING_QUOTES_SQL}
      ON CONFLICT (code, at) DO UPDATE SET buy_vnd = excluded.buy_vnd, sell_vnd = excluded.sell_vnd`,
     [JSON.stringify(rows.filter(isChangedRow))],

@@ -1,5 +1,6 @@
 import type { MemberContext } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
+import { runStatement } from '../../database/query.js';
 import { mapPage, queryPage, type PageQuery } from '../../http/pagination.js';
 import type { SavableType, Target } from '../content/schemas.js';
 import { buildTargetSummarySql, toContentSummary, type SummaryRow } from '../content/summaries.js';
@@ -31,7 +32,8 @@ export async function listSavedItems(
 }
 
 export async function insertSavedItem(database: Queryable, userId: string, target: Target) {
-  await database.query(
+  await runStatement(
+    database,
     `INSERT INTO saved_items (user_id, target_type, target_id) VALUES ($1, $2, $3)
      ON CONFLICT DO NOTHING`,
     [userId, target.targetType, target.targetId],
@@ -39,12 +41,13 @@ export async function insertSavedItem(database: Queryable, userId: string, targe
 }
 
 export async function deleteSavedItem(database: Queryable, userId: string, target: Target) {
-  await database.query(
+  await runStatement(
+    database,
     'DELETE FROM saved_items WHERE user_id = $1 AND target_type = $2 AND target_id = $3',
     [userId, target.targetType, target.targetId],
   );
 }
 
 export async function deleteSavedItemsOfUser(database: Queryable, userId: string): Promise<void> {
-  await database.query('DELETE FROM saved_items WHERE user_id = $1', [userId]);
+  await runStatement(database, 'DELETE FROM saved_items WHERE user_id = $1', [userId]);
 }

@@ -1,5 +1,5 @@
 import type { Context } from '../../context.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { runTransaction } from '../../database/transaction.js';
 import { deleteUnusedMediaOfOwner } from '../media/cleanup.js';
 import { DELETED_USER_NAME } from './author.js';
@@ -19,7 +19,8 @@ export async function deleteAccount(
     if (!user) return;
 
     for (const feature of context.features) await feature.deleteAccountData?.(transaction, userId);
-    await transaction.query(
+    await runStatement(
+      transaction,
       `UPDATE users SET
          deleted_at = now(), email = NULL, display_name = $2, bio = '', role = 'member',
          city_id = NULL, country = NULL, discoverable = false, approx_lat = NULL, approx_lng = NULL,

@@ -1,6 +1,6 @@
 import type { Config } from '../../config.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow, queryRow } from '../../database/query.js';
+import { queryOptionalRow, queryRow, runStatement } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
 import type { Viewer } from '../../http/sessions.js';
 import { findCity } from '../cities/cityList.js';
@@ -63,7 +63,8 @@ export async function getProfile(
 export async function updateUser(transaction: Queryable, id: string, update: UserUpdate) {
   const { displayName, bio, avatarUrl, cityId, discoverable } = update;
   const country = findCity(cityId)?.country ?? update.country;
-  await transaction.query(
+  await runStatement(
+    transaction,
     `UPDATE users SET
        display_name = coalesce($2, display_name),
        needs_display_name = needs_display_name AND $2 IS NULL,
@@ -103,7 +104,7 @@ export async function findUserIdByEmail(database: Queryable, email: string) {
 
 /** Returns false when no account has this email. */
 export async function updateRole(database: Queryable, email: string, role: User['role']) {
-  const { rowCount } = await database.query('UPDATE users SET role = $2 WHERE email = $1', [
+  const { rowCount } = await runStatement(database, 'UPDATE users SET role = $2 WHERE email = $1', [
     email,
     role,
   ]);

@@ -1,7 +1,7 @@
 import type { ViewerContext } from '../../context.js';
 import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow } from '../../database/query.js';
+import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
 import type { ContentType } from '../content/contentType.js';
@@ -56,7 +56,8 @@ function toColumnValues({ id, level, title, videoId, description }: EditorialVal
 }
 
 export async function insertVideo(transaction: Queryable, video: EditorialValues<VideoInput>) {
-  await transaction.query(
+  await runStatement(
+    transaction,
     'INSERT INTO videos (id, level, title, video_id, description) VALUES ($1, $2, $3, $4, $5)',
     toColumnValues(video),
   );
@@ -64,7 +65,8 @@ export async function insertVideo(transaction: Queryable, video: EditorialValues
 }
 
 export async function updateVideo(transaction: Queryable, video: EditorialValues<VideoInput>) {
-  await transaction.query(
+  await runStatement(
+    transaction,
     'UPDATE videos SET level = $2, title = $3, video_id = $4, description = $5 WHERE id = $1',
     toColumnValues(video),
   );

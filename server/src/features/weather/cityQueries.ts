@@ -1,5 +1,5 @@
 import type { Queryable } from '../../database/pool.js';
-import { queryRows } from '../../database/query.js';
+import { queryRows, runStatement } from '../../database/query.js';
 import { findCity } from '../cities/cityList.js';
 import type { City } from '../cities/schemas.js';
 
@@ -13,7 +13,8 @@ export async function listWeatherCities(database: Queryable, userId: string): Pr
 }
 
 export async function addWeatherCities(database: Queryable, userId: string, cityIds: string[]) {
-  await database.query(
+  await runStatement(
+    database,
     `INSERT INTO weather_cities (user_id, city_id) SELECT $1, unnest($2::text[])
      ON CONFLICT DO NOTHING`,
     [userId, cityIds],
@@ -21,7 +22,8 @@ export async function addWeatherCities(database: Queryable, userId: string, city
 }
 
 export async function setHomeCity(database: Queryable, userId: string, cityId: string) {
-  await database.query(
+  await runStatement(
+    database,
     `INSERT INTO weather_cities (user_id, city_id, sort_order)
      SELECT $1, $2, coalesce(min(sort_order), 0) - 1 FROM weather_cities WHERE user_id = $1
      ON CONFLICT (user_id, city_id) DO UPDATE SET sort_order = excluded.sort_order`,
@@ -30,12 +32,12 @@ export async function setHomeCity(database: Queryable, userId: string, cityId: s
 }
 
 export async function removeWeatherCity(database: Queryable, userId: string, cityId: string) {
-  await database.query('DELETE FROM weather_cities WHERE user_id = $1 AND city_id = $2', [
+  await runStatement(database, 'DELETE FROM weather_cities WHERE user_id = $1 AND city_id = $2', [
     userId,
     cityId,
   ]);
 }
 
 export async function deleteWeatherCities(transaction: Queryable, userId: string) {
-  await transaction.query('DELETE FROM weather_cities WHERE user_id = $1', [userId]);
+  await runStatement(transaction, 'DELETE FROM weather_cities WHERE user_id = $1', [userId]);
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryRows } from '../../database/query.js';
+import { queryRows, runStatement } from '../../database/query.js';
 import { TIME_ZONES } from '../cities/cityList.js';
 import type { City } from '../cities/schemas.js';
 import { listCitiesWithin } from '../places/nearbyCities.js';
@@ -70,5 +70,5 @@ export async function findNearestForecast(
 /** A day ends in Vietnam two hours after it does in Japan. */
 export async function deletePastForecasts({ database, clock }: Context): Promise<void> {
   const today = getLocalDate(clock.now(), TIME_ZONES.VN);
-  await database.query('DELETE FROM forecasts WHERE date < $1', [today]);
+  await runStatement(database, 'DELETE FROM forecasts WHERE date < $1', [today]);
 }

@@ -5,7 +5,7 @@ import {
   type RowOutcome,
 } from '../../csv/importPlan.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryRows } from '../../database/query.js';
+import { queryRows, runStatement } from '../../database/query.js';
 import { parseForecastsCsv } from './parseForecastsCsv.js';
 import type { IncomingForecast, PlannedForecast } from './schemas.js';
 
@@ -61,7 +61,8 @@ export async function planForecastImport(
 
 /** One statement, in key order so that concurrent imports cannot deadlock. The newer row wins. */
 export async function storeForecasts(database: Queryable, rows: PlannedForecast[]): Promise<void> {
-  await database.query(
+  await runStatement(
+    database,
     `INSERT INTO forecasts (city_id, date, condition, min_c, max_c, rain_chance, at)
      SELECT "cityId", date, condition, "minC", "maxC", "rainChance", at
      FROM ${INCOMING_FORECASTS_SQL} ORDER BY "cityId", date

@@ -2,7 +2,7 @@ import type { Card, CardInput } from 'ts-fsrs';
 import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
 import type { Queryable } from '../../database/pool.js';
-import { queryOptionalRow, queryRow, queryRows } from '../../database/query.js';
+import { queryOptionalRow, queryRow, queryRows, runStatement } from '../../database/query.js';
 import { queryPage, type PageQuery } from '../../http/pagination.js';
 import type { EntrySummary } from '../dictionary/schemas.js';
 import type { SavedWord } from './schemas.js';
@@ -49,7 +49,8 @@ export function listSavedWords(database: Queryable, userId: string, page: PageQu
 
 /** Does nothing for an unknown entry or a saved word. A removed word keeps its review progress. */
 export async function saveWord(database: Queryable, { userId, entryId }: WordKey, now: Date) {
-  await database.query(
+  await runStatement(
+    database,
     `INSERT INTO saved_words (user_id, entry_id, saved_at, due_at)
      SELECT $1, id, $3, $3 FROM dictionary_entries WHERE id = $2
      ON CONFLICT (user_id, entry_id) DO UPDATE SET saved_at = $3, removed_at = NULL
@@ -60,7 +61,8 @@ export async function saveWord(database: Queryable, { userId, entryId }: WordKey
 
 /** A null `removedAt` restores the word. */
 export async function setRemovedAt(database: Queryable, key: WordKey, removedAt: Date | null) {
-  await database.query(
+  await runStatement(
+    database,
     'UPDATE saved_words SET removed_at = $3 WHERE user_id = $1 AND entry_id = $2',
     [key.userId, key.entryId, removedAt],
   );
@@ -92,7 +94,8 @@ export async function storeReview(
   reviewCount: number,
   card: Card,
 ) {
-  await database.query(
+  await runStatement(
+    database,
     `UPDATE saved_words SET card = $4, due_at = $5, review_count = review_count + 1
      WHERE user_id = $1 AND entry_id = $2 AND review_count = $3`,
     [key.userId, key.entryId, reviewCount, card, card.due],
@@ -100,11 +103,11 @@ export async function storeReview(
 }
 
 export async function deleteMemberWords(database: Queryable, userId: string): Promise<void> {
-  await database.query('DELETE FROM saved_words WHERE user_id = $1', [userId]);
+  await runStatement(database, 'DELETE FROM saved_words WHERE user_id = $1', [userId]);
 }
 
 export async function deleteExpiredRemovedWords({ database, clock }: Context): Promise<void> {
-  await database.query('DELETE FROM saved_words WHERE removed_at < $1', [
+  await runStatement(database, 'DELETE FROM saved_words WHERE removed_at < $1', [
     addMilliseconds(clock.now(), -REMOVED_WORD_RETENTION_MS),
   ]);
 }

@@ -1,5 +1,5 @@
 import type { Queryable } from '../../../database/pool.js';
-import { queryOptionalRow, queryRow } from '../../../database/query.js';
+import { queryOptionalRow, queryRow, runStatement } from '../../../database/query.js';
 import { queryPage } from '../../../http/pagination.js';
 import type { ContentType } from '../../content/contentType.js';
 import { buildAuthorSql, type AuthorRow } from '../../users/author.js';
@@ -82,7 +82,8 @@ export async function setCorrectionStatus(
   status: Correction['status'],
   now: Date,
 ): Promise<boolean> {
-  const { rowCount } = await database.query(
+  const { rowCount } = await runStatement(
+    database,
     `UPDATE dictionary_corrections SET status = $2, decided_at = $3
      WHERE id = $1 AND status = 'pending'`,
     [id, status, now],
@@ -92,11 +93,12 @@ export async function setCorrectionStatus(
 
 /** Accepted meanings are part of the dictionary, so they stay, without their note. */
 export async function deleteMemberCorrections(database: Queryable, userId: string): Promise<void> {
-  await database.query(
+  await runStatement(
+    database,
     `DELETE FROM dictionary_corrections WHERE author_id = $1 AND status <> 'accepted'`,
     [userId],
   );
-  await database.query(`UPDATE dictionary_corrections SET note = '' WHERE author_id = $1`, [
+  await runStatement(database, `UPDATE dictionary_corrections SET note = '' WHERE author_id = $1`, [
     userId,
   ]);
 }
