@@ -27,19 +27,22 @@ export function Screen({ title, titleAccessory, actions, isTab = false, children
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }}
     >
-      <View className={`min-h-14 flex-row items-center gap-2 pr-1.5 ${isTab ? 'pl-4' : 'pl-1.5'}`}>
+      {/* With large text, a tab's actions move below its title instead of truncating it. */}
+      <View
+        className={`flex-row items-center gap-x-2 py-1.5 pr-1.5 ${isTab ? 'flex-wrap pl-4' : 'pl-1.5'}`}
+      >
         {!isTab && (
           <IconButton icon={ArrowLeft} label={t('common.back')} onPress={navigation.goBack} />
         )}
         {titleAccessory}
-        <View className="flex-1">
+        <View className={isTab ? 'grow' : 'flex-1'}>
           {title !== undefined && (
             <Text role="heading" variant={isTab ? 'screenTitle' : 'sectionTitle'} numberOfLines={1}>
               {title}
             </Text>
           )}
         </View>
-        <View className="flex-row items-center">{actions}</View>
+        <View className="min-h-11 flex-row items-center">{actions}</View>
       </View>
       <View className="flex-1">{children}</View>
     </View>
