@@ -1,6 +1,7 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { memo, useState } from 'react';
 import { Image, View } from 'react-native';
+import type { TextVariant } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
@@ -19,10 +20,15 @@ function selectTone(name: string): Tone {
   return INITIAL_TONES[checksum % INITIAL_TONES.length] ?? 'neutral';
 }
 
+function selectInitialVariant(size: number): TextVariant {
+  if (size >= 80) return 'headword';
+  if (size >= 56) return 'screenTitle';
+  return size >= 36 ? 'rowTitle' : 'tab';
+}
+
 export const Avatar = memo(function Avatar({ name, imageUrl, size = 40 }: AvatarProps) {
   const [failedUrl, setFailedUrl] = useState<string>();
   const { background, content } = TONES[name ? selectTone(name) : 'neutral'];
-  const variant = size >= 56 ? 'screenTitle' : size >= 36 ? 'rowTitle' : 'tab';
   return (
     <View
       aria-hidden
@@ -30,7 +36,7 @@ export const Avatar = memo(function Avatar({ name, imageUrl, size = 40 }: Avatar
       style={{ width: size, height: size }}
     >
       {name ? (
-        <Text variant={variant} color={content} allowFontScaling={false}>
+        <Text variant={selectInitialVariant(size)} color={content} allowFontScaling={false}>
           {Array.from(name)[0]?.toUpperCase()}
         </Text>
       ) : (
