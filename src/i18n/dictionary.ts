@@ -5,7 +5,7 @@ export const dictionary = defineTranslations({
     title: 'Từ điển',
     searchLabel: 'Từ cần tra',
     placeholders: {
-      'ja-vi': 'Kanji, kana, romaji, Hán Việt',
+      'ja-vi': 'Kanji, romaji, Hán Việt',
       'vi-ja': 'Tiếng Việt, không cần dấu',
     },
     directions: {
@@ -24,7 +24,7 @@ export const dictionary = defineTranslations({
     common: 'Thông dụng',
     openDetails: 'Xem chi tiết {{word}}',
     noMatchHint: 'Hãy kiểm tra chính tả, hoặc thử một từ ngắn hơn.',
-    tooLong: 'Mỗi lần tra tối đa {{max}} ký tự',
+    tooLong: 'Chỉ tra được tối đa {{max}}\u00a0ký\u00a0tự',
     tooLongHint: 'Bạn đã nhập {{length}} ký tự. Hãy rút ngắn hoặc tra từng câu.',
     recent: 'Tra gần đây',
     recentCleared: 'Đã xóa lịch sử tra từ.',
@@ -53,7 +53,7 @@ export const dictionary = defineTranslations({
     kanji: {
       title: 'Chữ Hán',
       pageTitle: 'Chữ {{character}}',
-      strokeCount: '{{strokeCount}} nét',
+      strokeCount: '{{strokeCount}}\u00a0nét',
       onReadings: 'Âm On',
       kunReadings: 'Âm Kun',
       strokeOrder: 'Thứ tự nét',
@@ -102,8 +102,8 @@ export const dictionary = defineTranslations({
     title: '辞書',
     searchLabel: '調べる言葉',
     placeholders: {
-      'ja-vi': '漢字・かな・ローマ字・漢越音',
-      'vi-ja': 'ベトナム語（声調記号なしも可）',
+      'ja-vi': '漢字・ローマ字・漢越音',
+      'vi-ja': 'ベトナム語（記号なし可）',
     },
     directions: {
       'ja-vi': '日 → 越',
@@ -120,12 +120,12 @@ export const dictionary = defineTranslations({
     untranslated: '未翻訳',
     common: 'よく使う',
     openDetails: '「{{word}}」の詳細',
-    noMatchHint: 'つづりを確認するか、短い言葉でお試しください。',
-    tooLong: '一度に調べられるのは{{max}}文字までです',
+    noMatchHint: 'つづりを確認するか、もっと短い言葉で調べてみてください。',
+    tooLong: '検索は{{max}}文字までです',
     tooLongHint: '現在{{length}}文字です。短くするか、一文ずつ調べてください。',
     recent: '最近調べた言葉',
     recentCleared: '検索履歴を削除しました。',
-    offlineHint: '以前調べた言葉は表示できます。',
+    offlineHint: '履歴は表示できます。',
     noOfflineMatch: 'この言葉を調べるには接続が必要です。',
     examplesTitle: 'こんな調べ方ができます',
     examples: {

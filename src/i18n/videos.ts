@@ -3,7 +3,6 @@ import { defineTranslations } from './defineTranslations';
 export const videos = defineTranslations({
   vi: {
     title: 'Video bài học',
-    otherLevel: 'Khác',
     empty: 'Chưa có video nào',
     emptyHint: 'Trong lúc chờ bài học mới, bạn có thể học từ vựng theo cấp độ ở trên.',
     playbackFailed: 'Không phát được video',
@@ -24,7 +23,6 @@ export const videos = defineTranslations({
   },
   ja: {
     title: 'レッスン動画',
-    otherLevel: 'その他',
     empty: '動画はまだありません',
     emptyHint: '新しいレッスンが届くまで、レベル別の単語を学んでみましょう。',
     playbackFailed: '動画を再生できません',

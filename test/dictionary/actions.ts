@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { readRecentLookups } from '../../src/api/dictionaryStorage';
 import { fillField, openTab, pressButton, type RenderedApp } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import type { TestServer } from '../support/server/startServer';
 
 export async function openFromLearn(app: RenderedApp, name: string | RegExp) {
   await openTab(app, 'Learn');
@@ -29,6 +31,15 @@ export async function findDetailsButton({ t }: RenderedApp, word: string) {
 
 export async function openWordPage(app: RenderedApp, word: string) {
   await app.user.press(await findDetailsButton(app, word));
+}
+
+export async function renderWordPage(server: TestServer, word: string, options = {}) {
+  const app = await renderApp({ ...server, ...options });
+  await openDictionary(app);
+  await typeQuery(app, word);
+  await openWordPage(app, word);
+  await screen.findByText(app.t('words.saveToMyWords'));
+  return app;
 }
 
 /** Presses the first element with exactly this text, such as a row's word. */

@@ -142,3 +142,10 @@ it('keeps the card when its rating cannot be sent', async () => {
   await screen.findByText(app.t('errorCodes.no_connection'));
   expect(screen.getByText(app.t('words.review.ratings.good'))).toBeVisible();
 });
+
+it("labels a card's English meaning as untranslated", async () => {
+  const { app } = await renderWithWords(['蜻蛉玉']);
+  await openFromLearn(app, app.t('words.review.start'));
+  await pressButton(app, app.t('words.review.showAnswer'));
+  expect(screen.getByText(app.t('dictionary.untranslated'))).toBeVisible();
+});

@@ -24,7 +24,7 @@ export function DictionaryScreen({ route }: StaticScreenProps<{ query?: string }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runMemberAction = useMemberAction();
-  const recent = useRecentLookups();
+  const recentLookups = useRecentLookups();
   const [text, setText] = useState(route.params?.query ?? '');
   const [isSubmitted, setIsSubmitted] = useState(text !== '');
   const [direction, setDirection] = useState<Direction>('ja-vi');
@@ -46,7 +46,7 @@ export function DictionaryScreen({ route }: StaticScreenProps<{ query?: string }
   }
 
   function renderContent() {
-    if (query === '') return <SearchStart recent={recent} onSearch={submitSearch} />;
+    if (query === '') return <SearchStart recentLookups={recentLookups} onSearch={submitSearch} />;
     const length = countCharacters(query);
     if (length > MAX_QUERY_LENGTH) {
       return (
@@ -57,7 +57,12 @@ export function DictionaryScreen({ route }: StaticScreenProps<{ query?: string }
         />
       );
     }
-    return <SearchResults {...{ query, direction, isSubmitted, recent }} onSearch={submitSearch} />;
+    return (
+      <SearchResults
+        {...{ query, direction, isSubmitted, recentLookups }}
+        onSearch={submitSearch}
+      />
+    );
   }
 
   return (

@@ -9,8 +9,8 @@ import { useColors } from '../../theme/ThemeProvider';
 import { LookupSheet } from './search/LookupSheet';
 import { useOpenWord } from './useOpenWord';
 
-/** Underlines would clutter a text with a larger share of Japanese. */
-const MAX_UNDERLINED_SHARE = 0.5;
+/** Underlines would clutter a text with a higher ratio of Japanese characters. */
+const MAX_UNDERLINED_RATIO = 0.5;
 
 /** Without a long-press handler, the press that selects text also calls `onPress`. */
 function ignoreLongPress() {}
@@ -23,7 +23,7 @@ export function LookupText({ children, ...props }: TextProps & { children: strin
   const openWord = useOpenWord();
   const runs = useMemo(() => splitJapaneseRuns(children, MAX_QUERY_LENGTH), [children]);
   const japaneseLength = runs.reduce((sum, run) => sum + (run.isJapanese ? run.text.length : 0), 0);
-  const isUnderlined = japaneseLength <= children.length * MAX_UNDERLINED_SHARE;
+  const isUnderlined = japaneseLength <= children.length * MAX_UNDERLINED_RATIO;
 
   async function lookUpText(query: string) {
     const entry = await openSheet<EntrySummary>({

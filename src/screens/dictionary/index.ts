@@ -1,7 +1,7 @@
-import { CorrectionsScreen } from './CorrectionsScreen';
+import { CorrectionsScreen } from './corrections/CorrectionsScreen';
 import { DictionaryScreen } from './DictionaryScreen';
-import { KanjiScreen } from './KanjiScreen';
-import { WordScreen } from './WordScreen';
+import { KanjiScreen } from './kanji/KanjiScreen';
+import { WordScreen } from './word/WordScreen';
 
 export const dictionaryScreens = {
   Dictionary: DictionaryScreen,

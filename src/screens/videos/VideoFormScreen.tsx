@@ -12,7 +12,7 @@ import { useForm } from '../../hooks/useForm';
 import { useLeaveForm } from '../../hooks/useLeaveForm';
 import { toFormImage, toImageUrl } from '../../lib/formImages';
 import { buildWatchUrl } from '../../lib/videoLinks';
-import { useLevelOptions } from './useLevelOptions';
+import { useLevelOptions } from '../learn/useLevelOptions';
 
 export function VideoFormScreen({
   route,

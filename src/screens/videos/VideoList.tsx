@@ -15,7 +15,7 @@ import { RowsSkeleton } from '../../components/states/Skeleton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useLevelOptions } from './useLevelOptions';
+import { useLevelOptions } from '../learn/useLevelOptions';
 import { VideoCaption } from './VideoCaption';
 
 function VideoRow({ video }: { video: Schemas['Video'] }) {

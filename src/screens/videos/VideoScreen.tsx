@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { useDeleteVideoMutation, useGetVideoQuery } from '../../api/videos';
 import { EditorialMenuButton } from '../../components/content/EditorialMenuButton';
@@ -9,6 +9,7 @@ import { SaveButton } from '../../components/content/SaveButton';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { QueryView } from '../../components/states/QueryView';
+import { PageSkeleton } from '../../components/states/Skeleton';
 import { Text } from '../../components/Text';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
@@ -39,12 +40,21 @@ function VideoActions({ video }: { video: Schemas['Video'] }) {
   );
 }
 
+function VideoSkeleton() {
+  return (
+    <>
+      <View className="aspect-video bg-muted" />
+      <PageSkeleton />
+    </>
+  );
+}
+
 export function VideoScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params;
   const query = useCachedQuery(['video', id], useGetVideoQuery(id));
   return (
     <Screen actions={query.data && <VideoActions video={query.data} />}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<VideoSkeleton />}>
         {(video) => (
           <>
             <VideoPlayer key={video.videoId} videoId={video.videoId} />

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import Layers from 'lucide-react-native/icons/layers';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { JLPT_LEVELS, type EntrySummary } from '../../api/dictionary';
+import type { EntrySummary } from '../../api/dictionary';
 import { ChipGroup } from '../../components/ChipGroup';
 import { FloatingButton } from '../../components/FloatingButton';
 import { IconButton } from '../../components/IconButton';
@@ -15,16 +14,17 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useOptionSheet } from '../../components/sheets/useOptionSheet';
 import { EmptyState } from '../../components/states/EmptyState';
+import { NoMatchState } from '../../components/states/NoMatchState';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { filterWords } from '../../lib/filterWords';
+import { DictionaryCredit } from '../dictionary/DictionaryCredit';
 import { useOpenWord } from '../dictionary/useOpenWord';
 import { WordRow } from '../dictionary/WordRow';
+import { useLevelOptions, type Level } from '../learn/useLevelOptions';
 import { SORT_ORDERS, sortWords, type SortOrder } from './sortWords';
 import { useDueCount } from './useDueCount';
 import { useSavedWords } from './useSavedWords';
-
-type LevelFilter = 'all' | (typeof JLPT_LEVELS)[number] | 'other';
 
 export function MyWordsScreen() {
   const { t } = useTranslation();
@@ -32,10 +32,11 @@ export function MyWordsScreen() {
   const navigation = useNavigation();
   const openWord = useOpenWord();
   const chooseOption = useOptionSheet();
+  const levelOptions = useLevelOptions();
   const query = useSavedWords({ isMainContent: true });
   const dueCount = useDueCount()?.dueCount ?? 0;
   const [text, setText] = useState('');
-  const [level, setLevel] = useState<LevelFilter>('all');
+  const [level, setLevel] = useState<Level>();
   const [order, setOrder] = useState<SortOrder>('newest');
 
   const searchText = useDeferredValue(text);
@@ -44,7 +45,7 @@ export function MyWordsScreen() {
     () =>
       allWords &&
       filterWords(allWords, searchText).filter(
-        ({ jlpt }) => level === 'all' || level === (jlpt ?? 'other'),
+        ({ jlpt }) => level === undefined || level === (jlpt ?? 'other'),
       ),
     [allWords, searchText, level],
   );
@@ -53,12 +54,8 @@ export function MyWordsScreen() {
     [openWord],
   );
   const hasWords = Boolean(allWords?.length);
-
-  const levelOptions: { value: LevelFilter; label: string }[] = [
-    { value: 'all', label: t('common.all') },
-    ...JLPT_LEVELS.map((value) => ({ value, label: value })),
-    { value: 'other', label: t('words.otherLevel') },
-  ];
+  const hasRows = Boolean(words?.length);
+  const canReview = hasRows && dueCount > 0;
 
   async function chooseOrder() {
     const options = SORT_ORDERS.map((value) => ({ value, label: t(`words.orders.${value}`) }));
@@ -68,16 +65,11 @@ export function MyWordsScreen() {
 
   function clearFilters() {
     setText('');
-    setLevel('all');
+    setLevel(undefined);
   }
 
   const empty = hasWords ? (
-    <EmptyState
-      icon={SearchX}
-      title={t('common.noMatch')}
-      message={t('common.noMatchHint')}
-      action={{ label: t('common.clearFilters'), onPress: clearFilters }}
-    />
+    <NoMatchState onClear={clearFilters} />
   ) : (
     <EmptyState
       icon={BookMarked}
@@ -99,7 +91,11 @@ export function MyWordsScreen() {
           <View className="px-4 pb-1.5">
             <SearchField value={text} onChangeText={setText} placeholder={t('words.search')} />
           </View>
-          <ChipGroup options={levelOptions} value={level} onChange={setLevel} />
+          <ChipGroup
+            options={[{ value: undefined, label: t('common.all') }, ...levelOptions]}
+            value={level}
+            onChange={setLevel}
+          />
         </>
       )}
       <PagedList
@@ -117,9 +113,10 @@ export function MyWordsScreen() {
           )
         }
         empty={empty}
-        hasFloatingButton={dueCount > 0}
+        footer={hasRows && <DictionaryCredit />}
+        hasFloatingButton={canReview}
       />
-      {dueCount > 0 && (
+      {canReview && (
         <FloatingButton
           icon={Layers}
           label={t('words.review.startWithCount', { total: formatNumber(dueCount) })}

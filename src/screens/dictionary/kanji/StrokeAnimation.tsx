@@ -14,8 +14,8 @@ import { BOX_SIZE, STROKE_STYLE, StrokePaths, VIEW_BOX } from './StrokeDiagram';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 const STROKE_DURATION_MS = 600;
-/** The share of a stroke's duration in which it is drawn. The rest is a pause. */
-const DRAWING_SHARE = 0.75;
+/** The fraction of a stroke's duration in which it is drawn. The rest is a pause. */
+const DRAWING_FRACTION = 0.75;
 const GUIDE_PATH = `M${BOX_SIZE / 2},0V${BOX_SIZE}M0,${BOX_SIZE / 2}H${BOX_SIZE}`;
 
 interface AnimatedStrokeProps {
@@ -29,9 +29,12 @@ function AnimatedStroke({ path, index, progress }: AnimatedStrokeProps) {
   const colors = useColors();
   const length = useMemo(() => measureStroke(path), [path]);
   const animatedProps = useAnimatedProps(() => {
-    const drawnShare = Math.min(1, Math.max(0, (progress.get() - index) / DRAWING_SHARE));
+    const drawnFraction = Math.min(1, Math.max(0, (progress.get() - index) / DRAWING_FRACTION));
     // The round cap of an undrawn stroke would show as a dot.
-    return { strokeDashoffset: length * (1 - drawnShare), strokeOpacity: drawnShare > 0 ? 1 : 0 };
+    return {
+      strokeDashoffset: length * (1 - drawnFraction),
+      strokeOpacity: drawnFraction > 0 ? 1 : 0,
+    };
   });
   return (
     <AnimatedPath

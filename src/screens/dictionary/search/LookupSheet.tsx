@@ -17,8 +17,8 @@ const MAX_ROW_COUNT = 30;
 
 export function LookupSheet({ query, onOpen }: WordRowHandlers & { query: string }) {
   const { t } = useTranslation();
-  const recent = useRecentLookups();
-  const { results, error, refetch } = useSearch({ query, direction: 'ja-vi' }, recent, true);
+  const recentLookups = useRecentLookups();
+  const { results, error, refetch } = useSearch({ query, direction: 'ja-vi' }, recentLookups, true);
 
   function renderResults() {
     if (!results) return <RowsSkeleton rowCount={3} />;

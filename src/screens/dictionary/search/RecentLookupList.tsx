@@ -7,12 +7,12 @@ import { ChipGroup } from '../../../components/ChipGroup';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useToast } from '../../../components/Toast';
 import { useOpenWord } from '../useOpenWord';
+import { toUniqueItems } from './offlineItems';
 import { ResultList } from './ResultList';
 import type { RecentLookups } from './useRecentLookups';
-import { removeDuplicateEntries, toPlainItem } from './useSearch';
 
 interface RecentLookupListProps {
-  recent: RecentLookups;
+  recentLookups: RecentLookups;
   onSearch: (request: SearchRequest) => void;
   empty?: ReactElement;
 }
@@ -21,15 +21,15 @@ const getMainItem = ({ items, selectedId }: RecentLookup) =>
   items.find(({ id }) => id === selectedId) ?? items[0];
 
 /** One word for each lookup. A query that differs from its word is a chip that repeats it. */
-export function RecentLookupList({ recent, onSearch, empty }: RecentLookupListProps) {
-  const { lookups, replaceLookups } = recent;
+export function RecentLookupList({ recentLookups, onSearch, empty }: RecentLookupListProps) {
+  const { lookups, replaceLookups } = recentLookups;
   const { t } = useTranslation();
   const showToast = useToast();
   const openWord = useOpenWord();
 
   const results = useMemo(() => {
-    const items = removeDuplicateEntries(lookups.flatMap((lookup) => getMainItem(lookup) ?? []));
-    return items.map((item) => ({ item: toPlainItem(item) }));
+    const items = toUniqueItems(lookups.flatMap((lookup) => getMainItem(lookup) ?? []));
+    return items.map((item) => ({ item }));
   }, [lookups]);
   const queryOptions = lookups
     .filter((lookup) => lookup.query !== getMainItem(lookup)?.word)

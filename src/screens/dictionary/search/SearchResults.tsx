@@ -17,18 +17,22 @@ const NO_MATCH = <NoMatch />;
 
 interface SearchResultsProps extends SearchRequest {
   isSubmitted: boolean;
-  recent: RecentLookups;
+  recentLookups: RecentLookups;
   onSearch: (request: SearchRequest) => void;
 }
 
 export const SearchResults = memo(function SearchResults(props: SearchResultsProps) {
-  const { query, direction, isSubmitted, recent, onSearch } = props;
+  const { query, direction, isSubmitted, recentLookups, onSearch } = props;
   const { t } = useTranslation();
   const openWord = useOpenWord();
-  const { lookup, results, error, refetch } = useSearch({ query, direction }, recent, isSubmitted);
+  const { lookup, results, error, refetch } = useSearch(
+    { query, direction },
+    recentLookups,
+    isSubmitted,
+  );
   const isOutdated = lookup !== undefined && lookup.query !== query;
 
-  const { recordLookup } = recent;
+  const { recordLookup } = recentLookups;
   const recordSelection = useCallback(
     ({ id }: EntrySummary) => lookup && recordLookup({ ...lookup, selectedId: id }),
     [lookup, recordLookup],
@@ -43,7 +47,7 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
 
   if (!results) return <RowsSkeleton />;
   const isUnanswered = !lookup && results.length === 0;
-  if (error && isUnanswered && (recent.lookups.length === 0 || !isConnectionError(error))) {
+  if (error && isUnanswered && (recentLookups.lookups.length === 0 || !isConnectionError(error))) {
     return <ErrorState error={error} onRetry={refetch} />;
   }
   return (
@@ -56,7 +60,7 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
         />
       )}
       {isUnanswered ? (
-        <RecentLookupList recent={recent} onSearch={onSearch} />
+        <RecentLookupList recentLookups={recentLookups} onSearch={onSearch} />
       ) : (
         <ResultList
           results={results}

@@ -22,7 +22,7 @@ const EXAMPLES = [
 ] as const;
 
 interface SearchStartProps {
-  recent: RecentLookups;
+  recentLookups: RecentLookups;
   onSearch: (request: SearchRequest) => void;
 }
 
@@ -49,9 +49,12 @@ function SearchExamples({ onSearch }: Pick<SearchStartProps, 'onSearch'>) {
 }
 
 /** The screen's content while the search field is empty. */
-export const SearchStart = memo(function SearchStart({ recent, onSearch }: SearchStartProps) {
+export const SearchStart = memo(function SearchStart({
+  recentLookups,
+  onSearch,
+}: SearchStartProps) {
   const { t } = useTranslation();
-  const hasWords = Boolean(useSavedWords().data?.length) || recent.lookups.length > 0;
+  const hasWords = Boolean(useSavedWords().data?.length) || recentLookups.lookups.length > 0;
   // This request reveals an unreachable server before the user types.
   const { error: requestError, refetch } = useCollections();
   const error = useIsConnected() ? requestError : NO_CONNECTION_ERROR;
@@ -63,7 +66,7 @@ export const SearchStart = memo(function SearchStart({ recent, onSearch }: Searc
         <StaleContentNotice error={error} onRetry={refetch} message={t('dictionary.offlineHint')} />
       )}
       <RecentLookupList
-        recent={recent}
+        recentLookups={recentLookups}
         onSearch={onSearch}
         empty={error ? undefined : <SearchExamples onSearch={onSearch} />}
       />

@@ -1,40 +1,15 @@
 import { useEffect, useMemo, useState } from 'react';
-import {
-  useSearchDictionaryQuery,
-  type EntrySummary,
-  type Lookup,
-  type SearchItem,
-  type SearchRequest,
-} from '../../../api/dictionary';
+import { useSearchDictionaryQuery, type SearchRequest } from '../../../api/dictionary';
 import { NO_CONNECTION_ERROR, type RequestError } from '../../../api/requestError';
 import { useCachedQuery } from '../../../hooks/useCachedQuery';
-import { filterWords } from '../../../lib/filterWords';
 import { useIsConnected } from '../../../store/hooks';
 import { useSavedWords } from '../../words/useSavedWords';
 import { groupResults } from './groupResults';
+import { findOfflineItems } from './offlineItems';
 import type { RecentLookups } from './useRecentLookups';
 
 /** Results that stay on the screen this long count as a lookup. */
-const PAUSE_MS = 1500;
-const MAX_OFFLINE_RESULT_COUNT = 50;
-
-export const removeDuplicateEntries = <Item extends EntrySummary>(items: Item[]) => [
-  ...new Map(items.map((item) => [item.id, item])).values(),
-];
-
-/** Drops the match, which describes another query. */
-export const toPlainItem = (entry: EntrySummary): SearchItem => ({
-  ...entry,
-  match: { type: 'exact' },
-});
-
-function findOfflineItems(query: string, lookups: Lookup[], savedWords: EntrySummary[] = []) {
-  const words = filterWords([...savedWords, ...lookups.flatMap(({ items }) => items)], query);
-  const exactWords = words.filter(({ word, reading }) => word === query || reading === query);
-  return removeDuplicateEntries([...exactWords, ...words])
-    .slice(0, MAX_OFFLINE_RESULT_COUNT)
-    .map(toPlainItem);
-}
+const RECORDING_DELAY_MS = 1500;
 
 /**
  * Keeps the previous results or error until the response to `request` arrives. After an error it
@@ -56,7 +31,7 @@ export function useSearch(
 
   const lookup =
     currentData ??
-    lookups.find((recent) => recent.query === query) ??
+    lookups.find((other) => other.query === query) ??
     (error ? undefined : response.data);
 
   const offlineItems = useMemo(
@@ -68,7 +43,7 @@ export function useSearch(
 
   useEffect(() => {
     if (!currentData) return;
-    const timer = setTimeout(() => recordLookup(currentData), isSubmitted ? 0 : PAUSE_MS);
+    const timer = setTimeout(() => recordLookup(currentData), isSubmitted ? 0 : RECORDING_DELAY_MS);
     return () => clearTimeout(timer);
   }, [currentData, isSubmitted, recordLookup]);
 

@@ -21,7 +21,9 @@ export function ConjugationTable({ conjugations }: Pick<Entry, 'conjugations'>) 
           {text}
         </Text>
       </View>
-      <SpeakButton isCompact text={text} />
+      <View className="-mr-2.5">
+        <SpeakButton isCompact text={text} />
+      </View>
     </View>
   ));
 }

@@ -5,15 +5,14 @@ import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { HanVietText } from '../HanVietText';
 import { SpeakButton } from '../SpeakButton';
+import { getHeadwordStyle } from './getHeadwordStyle';
 import { listPartsOfSpeech } from './listPartsOfSpeech';
 
-const MAX_LARGE_WORD_LENGTH = 5;
-
-export const getHeadwordVariant = (word: string) =>
-  word.length > MAX_LARGE_WORD_LENGTH ? 'figure' : 'headword';
+/** Wider furigana would spread the characters of the largest headword apart. */
+const MAX_FURIGANA_SCALE = 1.1;
 
 function Furigana({ entry: { word, reading, furigana } }: { entry: Entry }) {
-  const variant = getHeadwordVariant(word);
+  const textProps = getHeadwordStyle(word);
   return (
     <View
       accessible
@@ -25,17 +24,18 @@ function Furigana({ entry: { word, reading, furigana } }: { entry: Entry }) {
         <View key={index} className="max-w-full items-center">
           {part.reading !== null && (
             <Text
-              variant={variant === 'headword' ? 'label' : 'tab'}
+              variant={textProps.variant === 'headword' ? 'label' : 'tab'}
               weight="regular"
               color="secondary"
+              maxFontSizeMultiplier={
+                textProps.variant === 'headword' ? MAX_FURIGANA_SCALE : undefined
+              }
               className="-mb-1.5"
             >
               {part.reading}
             </Text>
           )}
-          <Text variant={variant} weight="semibold">
-            {part.text}
-          </Text>
+          <Text {...textProps}>{part.text}</Text>
         </View>
       ))}
     </View>
@@ -45,7 +45,7 @@ function Furigana({ entry: { word, reading, furigana } }: { entry: Entry }) {
 export function Headword({ entry }: { entry: Entry }) {
   const { t } = useTranslation();
   return (
-    <View className="mx-4 gap-2 border-b border-border pb-3">
+    <View className="mx-4 gap-2 border-b border-border pb-3 pt-1">
       <View className="flex-row items-end gap-3">
         <View className="flex-1">
           <Furigana entry={entry} />

@@ -3,29 +3,10 @@ import { View } from 'react-native';
 import type { Entry } from '../../../api/dictionary';
 import type { Schemas } from '../../../api/types';
 import { Text } from '../../../components/Text';
-import { SpeakButton } from '../SpeakButton';
+import { ExampleSentence } from './ExampleSentence';
 import { listPartsOfSpeech } from './listPartsOfSpeech';
 
 type Sense = Schemas['DictionarySense'];
-
-export function Example({ example }: { example: Schemas['DictionaryExample'] }) {
-  const { before, word, after, vietnamese } = example;
-  return (
-    <View className="my-1 flex-row items-center border-l-2 border-border pl-3">
-      <View className="flex-1 gap-0.5">
-        <Text selectable>
-          {before}
-          <Text weight="bold">{word}</Text>
-          {after}
-        </Text>
-        <Text selectable variant="label" weight="regular" color="secondary">
-          {vietnamese}
-        </Text>
-      </View>
-      <SpeakButton isCompact text={before + word + after} />
-    </View>
-  );
-}
 
 /** A sense names its parts of speech only where they differ from the headword's tags. */
 export function Senses({ entry }: { entry: Entry }) {
@@ -65,7 +46,7 @@ export function Senses({ entry }: { entry: Entry }) {
                 </Text>
               )}
               {sense.examples.map((example) => (
-                <Example key={example.vietnamese} example={example} />
+                <ExampleSentence key={example.vietnamese} example={example} />
               ))}
             </View>
           </View>

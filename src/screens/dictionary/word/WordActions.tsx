@@ -1,14 +1,13 @@
 import Flag from 'lucide-react-native/icons/flag';
 import ShareIcon from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 import type { Entry } from '../../../api/dictionary';
 import { IconButton } from '../../../components/IconButton';
 import { useSheet } from '../../../components/sheets/SheetContext';
 import { useOptionSheet } from '../../../components/sheets/useOptionSheet';
-import { useToast } from '../../../components/Toast';
 import { useMemberAction } from '../../../hooks/useMemberAction';
-import { CorrectionForm } from './CorrectionForm';
+import { useShareText } from '../../../hooks/useShareText';
+import { CorrectionForm } from '../corrections/CorrectionForm';
 
 function formatEntry({ word, reading, hanViet, meaningsVi }: Entry): string {
   const headword = reading === word ? word : `${word}【${reading}】`;
@@ -18,16 +17,10 @@ function formatEntry({ word, reading, hanViet, meaningsVi }: Entry): string {
 /** The header buttons of the word page. */
 export function WordActions({ entry }: { entry: Entry }) {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const shareText = useShareText();
   const openSheet = useSheet();
   const chooseOption = useOptionSheet();
   const runMemberAction = useMemberAction();
-
-  function shareEntry() {
-    Share.share({ message: formatEntry(entry) }).catch(() =>
-      showToast({ message: t('errorCodes.unknown') }),
-    );
-  }
 
   function chooseSense() {
     if (entry.senses.length === 1) return Promise.resolve(entry.senses[0]);
@@ -51,7 +44,12 @@ export function WordActions({ entry }: { entry: Entry }) {
 
   return (
     <>
-      <IconButton icon={ShareIcon} size={22} label={t('common.share')} onPress={shareEntry} />
+      <IconButton
+        icon={ShareIcon}
+        size={22}
+        label={t('common.share')}
+        onPress={() => shareText(formatEntry(entry))}
+      />
       <IconButton
         icon={Flag}
         size={22}

@@ -10,8 +10,8 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { HanVietText } from '../../dictionary/HanVietText';
 import { SpeakButton } from '../../dictionary/SpeakButton';
-import { getHeadwordVariant } from '../../dictionary/word/Headword';
-import { Example } from '../../dictionary/word/Senses';
+import { ExampleSentence } from '../../dictionary/word/ExampleSentence';
+import { getHeadwordStyle } from '../../dictionary/word/getHeadwordStyle';
 import { useEntry } from '../../dictionary/word/useEntry';
 import { RATING_TONES } from './ratingTones';
 import { useFormatInterval } from './useFormatInterval';
@@ -24,6 +24,7 @@ interface FlashcardProps {
 }
 
 function Answer({ card }: { card: ReviewCard }) {
+  const { t } = useTranslation();
   const [example] = useEntry(card.id).data?.senses.flatMap(({ examples }) => examples) ?? [];
   return (
     <View className="gap-4">
@@ -38,12 +39,13 @@ function Answer({ card }: { card: ReviewCard }) {
       <View className="items-center">
         <SpeakButton text={card.reading} />
       </View>
-      <View className="border-t border-border pt-4">
+      <View className="items-center gap-1.5 border-t border-border pt-4">
+        {card.untranslated && <Tag tone="warning" label={t('dictionary.untranslated')} />}
         <Text variant="sectionTitle" weight="semibold" className="text-center">
           {card.meaningVi}
         </Text>
       </View>
-      {example && <Example example={example} />}
+      {example && <ExampleSentence example={example} />}
     </View>
   );
 }
@@ -61,7 +63,7 @@ function RatingButtons({ card, isRating, onRate }: FlashcardProps) {
             feedback="shrink"
             disabled={isRating}
             onPress={() => onRate(rating)}
-            className={`min-h-[52px] flex-1 items-center justify-center rounded-control ${background}`}
+            className={`min-h-[52px] flex-1 items-center justify-center rounded-control py-1 ${background}`}
           >
             <Text weight="semibold" color={content}>
               {t(`words.review.ratings.${rating}`)}
@@ -87,7 +89,7 @@ export function Flashcard(props: FlashcardProps) {
           <View className="flex-row justify-center">
             {jlpt !== null && <Tag tone="brand" label={jlpt} />}
           </View>
-          <Text role="heading" variant={getHeadwordVariant(word)} className="text-center">
+          <Text role="heading" {...getHeadwordStyle(word)} className="text-center">
             {word}
           </Text>
           {isRevealed ? (

@@ -1,13 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useGetReviewQueueQuery } from '../../../api/words';
 import { Screen } from '../../../components/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { QueryView } from '../../../components/states/QueryView';
+import { SkeletonBlock, SkeletonGroup } from '../../../components/states/Skeleton';
 import { useCachedQuery } from '../../../hooks/useCachedQuery';
+import { radii } from '../../../theme/tokens';
 import { ReviewSession } from './ReviewSession';
 import { useFormatInterval } from './useFormatInterval';
+
+const SKELETON_HEIGHT = 400;
+
+function CardSkeleton() {
+  return (
+    <SkeletonGroup>
+      <View className="gap-5 px-4 pt-1.5">
+        <SkeletonBlock width="100%" height={6} />
+        <SkeletonBlock width="100%" height={SKELETON_HEIGHT} radius={radii.card} />
+      </View>
+    </SkeletonGroup>
+  );
+}
 
 export function ReviewScreen() {
   const { t } = useTranslation();
@@ -22,7 +38,7 @@ export function ReviewScreen() {
 
   return (
     <Screen title={t('words.review.title')}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<CardSkeleton />}>
         {({ items, nextDueAt }) =>
           items.length > 0 ? (
             <ReviewSession

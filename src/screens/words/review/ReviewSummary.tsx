@@ -1,17 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
-import { Divider } from '../../../components/Divider';
 import { IconTile } from '../../../components/IconTile';
-import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useOpenWord } from '../../dictionary/useOpenWord';
-import { WordRow } from '../../dictionary/WordRow';
+import { WordSection } from '../../dictionary/WordSection';
 import { useDueCount } from '../useDueCount';
 import { RATING_TONES } from './ratingTones';
 import { useFormatInterval } from './useFormatInterval';
@@ -27,9 +23,10 @@ export function ReviewSummary({ results, onContinue }: ReviewSummaryProps) {
   const { formatNumber } = useFormatters();
   const { describeNextReview } = useFormatInterval();
   const navigation = useNavigation();
-  const openWord = useOpenWord();
   const { dueCount = 0, nextDueAt = null } = useDueCount() ?? {};
-  const difficultResults = results.filter(({ rating }) => rating === 'again' || rating === 'hard');
+  const difficultCards = results
+    .filter(({ rating }) => rating === 'again' || rating === 'hard')
+    .map(({ card }) => card);
 
   return (
     <>
@@ -39,7 +36,11 @@ export function ReviewSummary({ results, onContinue }: ReviewSummaryProps) {
           <Text role="heading" variant="screenTitle" className="mt-3 text-center">
             {t('words.review.finished', { total: results.length })}
           </Text>
-          {dueCount === 0 && <Text color="tertiary">{describeNextReview(nextDueAt)}</Text>}
+          {dueCount === 0 && (
+            <Text color="tertiary" className="text-center">
+              {describeNextReview(nextDueAt)}
+            </Text>
+          )}
         </View>
         <View className="flex-row gap-2 px-4">
           {RATINGS.map((rating) => (
@@ -57,15 +58,7 @@ export function ReviewSummary({ results, onContinue }: ReviewSummaryProps) {
             </View>
           ))}
         </View>
-        {difficultResults.length > 0 && (
-          <SectionTitle isSubtle title={t('words.review.difficultWords')} />
-        )}
-        {difficultResults.map(({ card }) => (
-          <Fragment key={card.id}>
-            <WordRow entry={card} onOpen={openWord} />
-            <Divider />
-          </Fragment>
-        ))}
+        <WordSection title={t('words.review.difficultWords')} entries={difficultCards} />
       </ScrollView>
       <BottomBar>
         {dueCount > 0 && (

@@ -1,13 +1,13 @@
-import SpellCheck from 'lucide-react-native/icons/spell-check';
+import BookCheck from 'lucide-react-native/icons/book-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useListCorrectionsInfiniteQuery, type Correction } from '../../api/dictionary';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { EmptyState } from '../../components/states/EmptyState';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useListCorrectionsInfiniteQuery, type Correction } from '../../../api/dictionary';
+import { PagedList } from '../../../components/PagedList';
+import { Screen } from '../../../components/Screen';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { CorrectionRow } from './CorrectionRow';
 
 const STATUSES = ['pending', 'accepted', 'rejected'] as const;
@@ -33,7 +33,7 @@ export function CorrectionsScreen() {
         renderItem={(correction) => <CorrectionRow key={correction.id} correction={correction} />}
         empty={
           <EmptyState
-            icon={SpellCheck}
+            icon={BookCheck}
             title={t('dictionary.corrections.empty')}
             message={t('dictionary.corrections.emptyHint')}
           />

@@ -3,24 +3,25 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Entry } from '../../api/dictionary';
-import { BottomBar } from '../../components/BottomBar';
-import { Button } from '../../components/Button';
-import { MenuRow } from '../../components/MenuRow';
-import { Screen } from '../../components/Screen';
-import { SectionTitle } from '../../components/SectionTitle';
-import { useSheet } from '../../components/sheets/SheetContext';
-import { QueryScrollView } from '../../components/states/QueryView';
-import { Text } from '../../components/Text';
-import { useIsWordSaved } from '../words/useSavedWords';
-import { useWordActions } from '../words/useWordActions';
-import { DictionaryCredit } from './DictionaryCredit';
-import { KanjiRow } from './kanji/KanjiRow';
-import { ConjugationTable } from './word/ConjugationTable';
-import { Headword } from './word/Headword';
-import { Senses } from './word/Senses';
-import { useEntry } from './word/useEntry';
-import { WordActions } from './word/WordActions';
+import type { Entry } from '../../../api/dictionary';
+import { BottomBar } from '../../../components/BottomBar';
+import { Button } from '../../../components/Button';
+import { MenuRow } from '../../../components/MenuRow';
+import { Screen } from '../../../components/Screen';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { useSheet } from '../../../components/sheets/SheetContext';
+import { QueryScrollView } from '../../../components/states/QueryView';
+import { Text } from '../../../components/Text';
+import { useIsWordSaved } from '../../words/useSavedWords';
+import { useWordActions } from '../../words/useWordActions';
+import { DictionaryCredit } from '../DictionaryCredit';
+import { KanjiRow } from '../kanji/KanjiRow';
+import { ConjugationTable } from './ConjugationTable';
+import { Headword } from './Headword';
+import { Senses } from './Senses';
+import { useEntry } from './useEntry';
+import { WordActions } from './WordActions';
+import { WordSkeleton } from './WordSkeleton';
 
 function ConjugationRow({ entry: { conjugations } }: { entry: Entry }) {
   const { t } = useTranslation();
@@ -76,7 +77,7 @@ export function WordScreen({ route }: StaticScreenProps<{ id: string }>) {
   const query = useEntry(route.params.id);
   return (
     <Screen actions={query.data && <WordActions entry={query.data} />}>
-      <QueryScrollView query={query}>
+      <QueryScrollView query={query} skeleton={<WordSkeleton />}>
         {(entry) => (
           <>
             <Headword entry={entry} />

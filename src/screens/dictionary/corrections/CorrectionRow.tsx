@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDecideCorrectionMutation, type Correction } from '../../api/dictionary';
-import { Button } from '../../components/Button';
-import { useAuthorName } from '../../components/content/Author';
-import { Text, type TextProps } from '../../components/Text';
-import { useToast } from '../../components/Toast';
-import { Touchable } from '../../components/Touchable';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useMemberAction } from '../../hooks/useMemberAction';
-import { useOpenWord } from './useOpenWord';
+import { useDecideCorrectionMutation, type Correction } from '../../../api/dictionary';
+import { Button } from '../../../components/Button';
+import { useAuthorName } from '../../../components/content/Author';
+import { Text, type TextProps } from '../../../components/Text';
+import { useToast } from '../../../components/Toast';
+import { Touchable } from '../../../components/Touchable';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useMemberAction } from '../../../hooks/useMemberAction';
+import { useOpenWord } from '../useOpenWord';
 
 function Comparison({ label, texts, ...props }: TextProps & { label: string; texts: string[] }) {
   const text = texts.join('; ');

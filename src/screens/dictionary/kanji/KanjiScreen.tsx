@@ -1,28 +1,26 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Schemas } from '../../api/types';
-import { Divider } from '../../components/Divider';
-import { Icon } from '../../components/Icon';
-import { Screen } from '../../components/Screen';
-import { SectionTitle } from '../../components/SectionTitle';
-import { QueryScrollView } from '../../components/states/QueryView';
-import { Tag } from '../../components/Tag';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useSavedWords } from '../words/useSavedWords';
-import { DictionaryCredit } from './DictionaryCredit';
-import { HanVietText } from './HanVietText';
-import { StrokeAnimation } from './kanji/StrokeAnimation';
-import { StrokeDiagram } from './kanji/StrokeDiagram';
-import { useKanji } from './kanji/useKanji';
-import { useOpenWord } from './useOpenWord';
-import { WordRow } from './WordRow';
+import type { Schemas } from '../../../api/types';
+import { Icon } from '../../../components/Icon';
+import { Screen } from '../../../components/Screen';
+import { QueryScrollView } from '../../../components/states/QueryView';
+import { RowsSkeleton } from '../../../components/states/Skeleton';
+import { Tag } from '../../../components/Tag';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { DictionaryCredit } from '../DictionaryCredit';
+import { HanVietText } from '../HanVietText';
+import { WordSection } from '../WordSection';
+import { StrokeAnimation } from './StrokeAnimation';
+import { StrokeSteps } from './StrokeSteps';
+import { useKanji } from './useKanji';
 
 type Kanji = Schemas['Kanji'];
 
+const FRAME_SIZE = 144;
 const FRAME_CLASSES = 'h-36 w-36 items-center justify-center rounded-card border border-border';
 
 function KanjiFigure({ kanji: { character, strokes } }: { kanji: Kanji }) {
@@ -71,42 +69,27 @@ function Readings({ label, readings }: { label: string; readings: string[] }) {
   );
 }
 
-function StrokeSteps({ strokes }: Pick<Kanji, 'strokes'>) {
-  const { t } = useTranslation();
-  if (strokes.length === 0) return null;
-  return (
-    <>
-      <SectionTitle isSubtle title={t('dictionary.kanji.strokeOrder')} />
-      <View aria-hidden className="flex-row flex-wrap gap-1.5 px-4">
-        {strokes.map((path, index) => (
-          <View key={path} className="rounded-tag border border-border p-1">
-            <StrokeDiagram highlightsLastStroke strokes={strokes.slice(0, index + 1)} size={42} />
-            <Text variant="tab" color="tertiary" className="absolute left-1 top-0">
-              {index + 1}
-            </Text>
-          </View>
-        ))}
-      </View>
-    </>
-  );
-}
-
 export function KanjiScreen({ route }: StaticScreenProps<{ character: string }>) {
   const { character } = route.params;
   const { t } = useTranslation();
-  const openWord = useOpenWord();
   const query = useKanji(character);
-  useSavedWords();
 
   return (
     <Screen title={t('dictionary.kanji.pageTitle', { character })}>
-      <QueryScrollView query={query}>
+      <QueryScrollView
+        query={query}
+        skeleton={<RowsSkeleton rowCount={1} thumbnailSize={FRAME_SIZE} />}
+      >
         {(kanji) => (
           <>
             <View className="mx-4 flex-row items-center gap-5 border-b border-border pb-5 pt-1">
               <KanjiFigure kanji={kanji} />
               <View className="flex-1 gap-1">
-                <HanVietText text={kanji.hanViet.join(', ')} variant="word" />
+                <HanVietText
+                  text={kanji.hanViet.join(', ')}
+                  variant="word"
+                  maxFontSizeMultiplier={1.15}
+                />
                 <Text selectable color={kanji.untranslated ? 'secondary' : 'primary'}>
                   {kanji.meaning}
                 </Text>
@@ -123,15 +106,7 @@ export function KanjiScreen({ route }: StaticScreenProps<{ character: string }>)
             <Readings label={t('dictionary.kanji.onReadings')} readings={kanji.onReadings} />
             <Readings label={t('dictionary.kanji.kunReadings')} readings={kanji.kunReadings} />
             <StrokeSteps strokes={kanji.strokes} />
-            {kanji.words.length > 0 && (
-              <SectionTitle isSubtle title={t('dictionary.kanji.words')} />
-            )}
-            {kanji.words.map((entry) => (
-              <Fragment key={entry.id}>
-                <WordRow entry={entry} onOpen={openWord} />
-                <Divider />
-              </Fragment>
-            ))}
+            <WordSection title={t('dictionary.kanji.words')} entries={kanji.words} />
             <DictionaryCredit source="kanji" />
           </>
         )}
