@@ -33,7 +33,7 @@ export function HomeTiles() {
           <View className="aspect-square max-h-[52px] w-3/4 max-w-[52px] items-center justify-center rounded-card bg-muted">
             <Icon source={icon} size={24} />
           </View>
-          <Text variant="caption" className="text-center">
+          <Text variant="tag" weight="regular" className="text-center">
             {t(`home.tiles.${screen}`)}
           </Text>
         </Touchable>

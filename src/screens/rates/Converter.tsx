@@ -15,6 +15,8 @@ import { OutdatedLabel } from './QuoteAge';
 import { useFormatPrice } from './useFormatPrice';
 
 const AMOUNT_RULE = { maximum: 100_000_000_000 };
+/** A longer result would wrap inside the number on a narrow phone. */
+const MAX_FIGURE_LENGTH = 13;
 const DEFAULT_AMOUNTS = { yen: 10_000, dong: 1_000_000 };
 
 /** A bank buys the user's yen at the buying price, and sells yen at the selling price. */
@@ -54,6 +56,7 @@ export function Converter({ rate }: { rate: Schemas['Rate'] }) {
             placeholder="0"
             value={text}
             onChangeText={setText}
+            onBlur={() => amount > 0 && setText(formatNumber(amount))}
           />
           <Text color="tertiary">{t(`rates.converter.${source}.unit`)}</Text>
         </View>
@@ -67,7 +70,11 @@ export function Converter({ rate }: { rate: Schemas['Rate'] }) {
           })}
         />
       ) : (
-        <Text variant="figure" aria-live="polite" selectable>
+        <Text
+          variant={result.length > MAX_FIGURE_LENGTH ? 'sectionTitle' : 'figure'}
+          aria-live="polite"
+          selectable
+        >
           {result}
         </Text>
       )}

@@ -4,14 +4,11 @@ import { convertYenToDong } from '../../lib/exchange';
 import { useRates } from './useRates';
 
 const SIGNIFICANT_DIGIT_COUNT = 3;
-/** A list mounts one estimate a row, and they share one request. */
-const MAX_RESPONSE_AGE_SECONDS = 600;
 
 /** The approximate đồng value of a whole yen amount. Renders nothing without a rate. */
 export function DongEstimate({ yenAmount }: { yenAmount: number }) {
   const { formatDong } = useFormatters();
-  const { findRate } = useRates({ refetchOnMountOrArgChange: MAX_RESPONSE_AGE_SECONDS });
-  const rate = findRate('JPY');
+  const rate = useRates().findRate('JPY');
   if (!rate || !Number.isInteger(yenAmount) || yenAmount <= 0) return null;
   const dongAmount = convertYenToDong(yenAmount, rate.buyVnd);
   return (

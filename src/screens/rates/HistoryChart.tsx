@@ -1,14 +1,20 @@
 import { useState } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { calculateChartLayout, type ChartPoint, type DailySeries } from '../../lib/chartLayout';
 import { useColors } from '../../theme/ThemeProvider';
 
 export const CHART_HEIGHT = 180;
 const PADDING = 8;
-/** A vertical drag scrolls the page instead. */
 const ACTIVATION_DISTANCE = 6;
+/** A drag that first moves this far vertically scrolls the page and selects no day. */
+const SCROLL_DISTANCE = 12;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface HistoryChartProps {
@@ -44,7 +50,7 @@ function Segment({ points }: { points: ChartPoint[] }) {
   );
 }
 
-/** A line chart with one point a day. A touch or a horizontal drag selects a day. */
+/** A line chart with one point a day. A tap or a horizontal drag selects a day. */
 export function HistoryChart(props: HistoryChartProps) {
   const { series, label, valueText, selectedIndex, onSelect } = props;
   const colors = useColors();
@@ -57,9 +63,16 @@ export function HistoryChart(props: HistoryChartProps) {
   const pan = usePanGesture({
     runOnJS: true,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    onBegin: selectTouchedDay,
+    failOffsetY: [-SCROLL_DISTANCE, SCROLL_DISTANCE],
+    onActivate: selectTouchedDay,
     onUpdate: selectTouchedDay,
   });
+  const tap = useTapGesture({
+    runOnJS: true,
+    maxDistance: ACTIVATION_DISTANCE,
+    onActivate: selectTouchedDay,
+  });
+  const gesture = useCompetingGestures(pan, tap);
 
   function selectAdjacentDay({ nativeEvent }: AccessibilityActionEvent) {
     const dayIndex = selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1);
@@ -67,7 +80,7 @@ export function HistoryChart(props: HistoryChartProps) {
   }
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
+    <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
         role="slider"

@@ -8,7 +8,7 @@ import type { Schemas } from '../../api/types';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { HistoryChart } from './HistoryChart';
-import { useFormatPrice } from './useFormatPrice';
+import { useFormatPrice, useFormatQuote } from './useFormatPrice';
 
 function CaptionRow({ texts }: { texts: string[] }) {
   return (
@@ -28,6 +28,7 @@ export function RateHistory({ history }: { history: Schemas['RateHistory'] }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const formatPrice = useFormatPrice();
+  const formatQuote = useFormatQuote();
   const [chosenDate, setChosenDate] = useState<string>();
 
   const dates = eachDayOfInterval({ start: parseISO(firstDate), end: parseISO(lastDate) }).map(
@@ -35,9 +36,7 @@ export function RateHistory({ history }: { history: Schemas['RateHistory'] }) {
   );
   const selectedDate = dates.find((date) => date === chosenDate) ?? items.at(-1)?.date ?? lastDate;
   const quote = items.find(({ date }) => date === selectedDate);
-  const quoteText = quote
-    ? t('rates.prices', { buy: formatPrice(quote.buyVnd), sell: formatPrice(quote.sellVnd) })
-    : t('rates.chart.noQuote');
+  const quoteText = quote ? t('rates.prices', formatQuote(quote)) : t('rates.chart.noQuote');
   const points = items.map(({ date, buyVnd }) => ({ date, value: buyVnd }));
   const prices = points.map(({ value }) => value);
 

@@ -14,18 +14,18 @@ import { useRates } from './useRates';
 
 const CODES = ['JPY', 'USD', 'GOLD_SJC'] as const;
 const MILLION = 1_000_000;
-const DIVIDER_CLASSES = 'ml-1.5 border-l border-border pl-2.5';
-/** On a narrow phone only the gold column wraps. */
-const COLUMN_CLASSES = { JPY: '', USD: DIVIDER_CLASSES, GOLD_SJC: `shrink ${DIVIDER_CLASSES}` };
 
+/** With large text a column wraps. The negative margin hides the divider that starts each line. */
 function StripRow({ renderCell }: { renderCell: (code: (typeof CODES)[number]) => ReactNode }) {
   return (
-    <View className="flex-row">
-      {CODES.map((code) => (
-        <View key={code} className={`grow ${COLUMN_CLASSES[code]}`}>
-          {renderCell(code)}
-        </View>
-      ))}
+    <View className="overflow-hidden">
+      <View className="-ml-2.5 flex-row flex-wrap gap-x-1.5 gap-y-2">
+        {CODES.map((code) => (
+          <View key={code} className="grow border-l border-border pl-[9px]">
+            {renderCell(code)}
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

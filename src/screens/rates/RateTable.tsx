@@ -23,8 +23,9 @@ function RateRow({ rate }: { rate: Rate }) {
       onPress={() => navigation.navigate('Rate', { code: rate.code })}
       className="mx-4 min-h-16 justify-center gap-0.5 border-b border-border py-2.5"
     >
-      <View className="flex-row gap-1">
-        <View className="flex-1">
+      {/* With large text the prices wrap below the name. */}
+      <View className="flex-row flex-wrap justify-end gap-x-2">
+        <View className="grow basis-16">
           <Text weight="semibold">{isGold ? name : rate.code}</Text>
           {!isGold && (
             <Text variant="caption" color="tertiary">
@@ -32,12 +33,14 @@ function RateRow({ rate }: { rate: Rate }) {
             </Text>
           )}
         </View>
-        <View className={PRICE_COLUMN}>
-          <Text weight="semibold">{formatPrice(rate.buyVnd)}</Text>
-          <RateChange change={rate.change} />
-        </View>
-        <View className={PRICE_COLUMN}>
-          <Text color="secondary">{formatPrice(rate.sellVnd)}</Text>
+        <View className="flex-row gap-2">
+          <View className={PRICE_COLUMN}>
+            <Text weight="semibold">{formatPrice(rate.buyVnd)}</Text>
+            <RateChange change={rate.change} />
+          </View>
+          <View className={PRICE_COLUMN}>
+            <Text color="secondary">{formatPrice(rate.sellVnd)}</Text>
+          </View>
         </View>
       </View>
       <OutdatedLabel at={rate.at} />
@@ -55,7 +58,7 @@ export function RateTable({ rates, unit }: { rates: Rate[]; unit: Rate['unit'] }
       <Text role="heading" variant="sectionTitle" className="px-4">
         {t(`rates.groups.${unit}`)}
       </Text>
-      <View className="mx-4 flex-row gap-1 border-b border-border pb-1.5">
+      <View className="mx-4 flex-row items-end gap-2 border-b border-border pb-1.5">
         <Text variant="caption" color="tertiary" className="flex-1">
           {t(`rates.units.${unit}`)}
         </Text>

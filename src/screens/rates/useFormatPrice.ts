@@ -5,3 +5,12 @@ export function useFormatPrice() {
   const { formatNumber } = useFormatters();
   return (priceVnd: number) => formatNumber(priceVnd, Number.isInteger(priceVnd) ? 0 : 2, 4);
 }
+
+/** Returns `formatQuote`, which gives the `buy` and `sell` values of a translated text. */
+export function useFormatQuote() {
+  const formatPrice = useFormatPrice();
+  return ({ buyVnd, sellVnd }: { buyVnd: number; sellVnd: number }) => ({
+    buy: formatPrice(buyVnd),
+    sell: formatPrice(sellVnd),
+  });
+}

@@ -10,37 +10,9 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getLocalName } from '../../lib/getLocalName';
 import { useLanguage } from '../../store/hooks';
-import { ConditionIcon } from './ConditionIcon';
+import { DayRow } from './DayRow';
 import { TodaySummary } from './TodaySummary';
-import { useForecast, type UpcomingDay } from './useForecast';
-import { useWeatherText } from './useWeatherText';
-
-function DayRow({ day }: { day: UpcomingDay }) {
-  const { t } = useTranslation();
-  const { formatDayName, formatShortDate, formatTemperature } = useWeatherText();
-  return (
-    <View accessible className="flex-row items-center gap-2.5 border-t border-border py-2">
-      <View className="min-w-[68px]">
-        <Text variant="label">{formatDayName(day.date, day.daysAhead)}</Text>
-        <Text variant="caption" color="tertiary">
-          {formatShortDate(day.date)}
-        </Text>
-      </View>
-      <ConditionIcon condition={day.condition} size={24} />
-      <View className="flex-1">
-        <Text variant="caption">{t(`weather.conditions.${day.condition}`)}</Text>
-        {day.rainChance !== null && (
-          <Text variant="caption" color={day.rainChance >= 50 ? 'info' : 'tertiary'}>
-            {t('weather.rainChance', { percent: day.rainChance })}
-          </Text>
-        )}
-      </View>
-      <Text color="tertiary">
-        <Text weight="semibold">{formatTemperature(day.maxC)}</Text> / {formatTemperature(day.minC)}
-      </Text>
-    </View>
-  );
-}
+import { useForecast } from './useForecast';
 
 export function CityForecast({ city }: { city: Schemas['City'] }) {
   const { t } = useTranslation();

@@ -1,47 +1,19 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Icon } from '../../components/Icon';
-import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { getLocalName } from '../../lib/getLocalName';
 import { useLanguage } from '../../store/hooks';
 import { ConditionIcon } from './ConditionIcon';
+import { SummaryRow } from './SummaryRow';
 import { useForecast } from './useForecast';
 import { useWeatherText } from './useWeatherText';
 
-interface SummaryRowProps {
-  icon: ReactNode;
-  title: string;
-  caption: string;
-  tagLabel?: string;
-  children?: ReactNode;
-}
-
-export function SummaryRow({ icon, title, caption, tagLabel, children }: SummaryRowProps) {
-  return (
-    <View className="flex-row items-center gap-3">
-      {icon}
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="rowTitle" className="shrink">
-            {title}
-          </Text>
-          {tagLabel !== undefined && <Tag label={tagLabel} tone="brand" />}
-        </View>
-        <Text variant="caption" color="tertiary">
-          {caption}
-        </Text>
-      </View>
-      {children}
-    </View>
-  );
-}
-
-interface TodaySummaryProps extends Pick<SummaryRowProps, 'tagLabel'> {
+interface TodaySummaryProps {
   city: Schemas['City'];
+  tagLabel?: string;
   /** For a row of a list: smaller, and without the chance of rain. */
   isCompact?: boolean;
 }

@@ -2,13 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { isConnectionError } from '../../api/requestError';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { SkeletonBlock, SkeletonGroup } from '../../components/states/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { radii } from '../../theme/tokens';
 import { ConditionIcon } from './ConditionIcon';
-import { SummaryRow, TodaySummary } from './TodaySummary';
+import { SummaryRow } from './SummaryRow';
+import { TodaySummary } from './TodaySummary';
 import { useWeatherCities } from './useWeatherCities';
 
 const CARD_HEIGHT = 76;
@@ -45,7 +47,7 @@ export function WeatherCard() {
           <SummaryRow
             icon={<Icon source={CloudOff} size={38} color="tertiary" />}
             title={t('weather.title')}
-            caption={t('weather.absence.failed')}
+            caption={t(`weather.absence.${isConnectionError(query.error) ? 'offline' : 'failed'}`)}
           />
         )}
       </Card>

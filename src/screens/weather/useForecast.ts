@@ -17,12 +17,10 @@ export function useForecast(cityId: string) {
   const query = useCachedQuery(['forecast', cityId], useGetForecastQuery(cityId, POLLING_OPTIONS));
   const now = useNow();
   const days = (query.data?.days ?? [])
-    .map((day): UpcomingDay => {
-      return {
-        ...day,
-        daysAhead: Math.ceil((Date.parse(day.endsAt) - now.getTime()) / DAY_MS) - 1,
-      };
-    })
+    .map((day): UpcomingDay => ({
+      ...day,
+      daysAhead: Math.ceil((Date.parse(day.endsAt) - now.getTime()) / DAY_MS) - 1,
+    }))
     .filter(({ daysAhead }) => daysAhead >= 0);
   const failure = isConnectionError(query.error) ? 'offline' : 'failed';
   return {

@@ -10,7 +10,7 @@ import { useForm } from '../../../hooks/useForm';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLeaveForm } from '../../../hooks/useLeaveForm';
 import { parsePrice } from '../../../lib/exchange';
-import { useFormatPrice } from '../useFormatPrice';
+import { useFormatQuote } from '../useFormatPrice';
 import { useRates } from '../useRates';
 import { useJumpConfirmation } from './useJumpConfirmation';
 
@@ -32,7 +32,7 @@ function PriceField(props: TextFieldProps) {
 
 export function QuoteForm({ initialCode }: { initialCode: RateCode }) {
   const { t } = useTranslation();
-  const formatPrice = useFormatPrice();
+  const formatQuote = useFormatQuote();
   const showToast = useToast();
   const leaveForm = useLeaveForm();
   const sendWithConfirmation = useJumpConfirmation();
@@ -56,7 +56,6 @@ export function QuoteForm({ initialCode }: { initialCode: RateCode }) {
   });
 
   const rate = useRates().findRate(form.values.code);
-  const currentPrices = rate && { buy: formatPrice(rate.buyVnd), sell: formatPrice(rate.sellVnd) };
   const codeOptions = Object.entries(t('rates.names', { returnObjects: true })).map(
     ([code, name]) => ({ value: code as RateCode, label: `${name} (${code})` }),
   );
@@ -66,7 +65,7 @@ export function QuoteForm({ initialCode }: { initialCode: RateCode }) {
       <SelectField
         {...form.getField('code')}
         label={t('rates.editor.code')}
-        hint={currentPrices && t('rates.editor.currentPrices', currentPrices)}
+        hint={rate && t('rates.editor.currentPrices', formatQuote(rate))}
         options={codeOptions}
       />
       <PriceField {...form.getField('buyVnd')} label={t('rates.editor.buyVnd')} />

@@ -5,7 +5,7 @@ import type { Schemas } from '../../../api/types';
 import { CsvImportForm } from '../../../components/csvImport/CsvImportForm';
 import { EditorScreen } from '../../../components/csvImport/EditorScreen';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useFormatPrice } from '../useFormatPrice';
+import { useFormatQuote } from '../useFormatPrice';
 import { QuoteForm } from './QuoteForm';
 import { useJumpConfirmation } from './useJumpConfirmation';
 
@@ -14,13 +14,9 @@ const CSV_EXAMPLE = 'code,buyVnd,sellVnd,at\nJPY,168.42,176.90,2027-01-10 09:00+
 function RateImportForm() {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const formatPrice = useFormatPrice();
+  const formatQuote = useFormatQuote();
   const sendWithConfirmation = useJumpConfirmation();
   const [importRates] = useImportRatesMutation();
-
-  function formatPrices({ buyVnd, sellVnd }: { buyVnd: number; sellVnd: number }) {
-    return { buy: formatPrice(buyVnd), sell: formatPrice(sellVnd) };
-  }
 
   return (
     <CsvImportForm<Schemas['PlannedQuote']>
@@ -30,8 +26,8 @@ function RateImportForm() {
       usePreviewQuery={usePreviewRateImportQuery}
       describeRow={({ jumpFrom, ...quote }) => ({
         title: `${quote.code} · ${formatDateTime(quote.at)}`,
-        caption: t('rates.prices', formatPrices(quote)),
-        warning: jumpFrom ? t('rates.editor.jumpWarning', formatPrices(jumpFrom)) : undefined,
+        caption: t('rates.prices', formatQuote(quote)),
+        warning: jumpFrom ? t('rates.editor.jumpWarning', formatQuote(jumpFrom)) : undefined,
       })}
       onImport={(input) =>
         sendWithConfirmation((isJumpConfirmed) =>
