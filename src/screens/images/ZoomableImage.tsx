@@ -1,4 +1,3 @@
-import { Image, StyleSheet } from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
@@ -13,6 +12,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { FullSizeImage } from './FullSizeImage';
 
 const MAX_SCALE = 4;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -68,7 +68,7 @@ export function ZoomableImage({ url, width, height, isZoomed, onZoomChange }: Zo
   return (
     <GestureDetector gesture={gesture}>
       <Animated.View style={[{ width, height }, animatedStyle]}>
-        <Image source={{ uri: url }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+        <FullSizeImage url={url} />
       </Animated.View>
     </GestureDetector>
   );

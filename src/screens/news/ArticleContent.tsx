@@ -3,13 +3,14 @@ import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { RemoteImage } from '../../components/RemoteImage';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../hooks/useFormatters';
 import { LookupText } from '../dictionary/LookupText';
 
 type ArticleContentProps = Pick<
   Schemas['Article'],
   'title' | 'category' | 'coverUrl' | 'publishedAt' | 'blocks'
->;
+> & { onOpenCover?: (url: string) => void };
 
 export function ArticleContent({
   title,
@@ -17,6 +18,7 @@ export function ArticleContent({
   coverUrl,
   publishedAt,
   blocks,
+  onOpenCover,
 }: ArticleContentProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -30,7 +32,15 @@ export function ArticleContent({
           {t(`news.categories.${category}`)} · {formatDate(publishedAt)}
         </Text>
       </View>
-      {coverUrl !== null && <RemoteImage url={coverUrl} className="h-52 rounded-card" />}
+      {coverUrl !== null && (
+        <Touchable
+          aria-label={t('news.fields.cover')}
+          disabled={!onOpenCover}
+          onPress={() => onOpenCover?.(coverUrl)}
+        >
+          <RemoteImage url={coverUrl} className="h-52 rounded-card" />
+        </Touchable>
+      )}
       {blocks.map(({ type, text }, index) =>
         type === 'heading' ? (
           <LookupText key={index} role="heading" variant="sectionTitle" className="-mb-2 mt-2">

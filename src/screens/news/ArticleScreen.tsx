@@ -1,7 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import ShareIcon from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 import { useDeleteArticleMutation, useGetArticleQuery } from '../../api/news';
 import type { Schemas } from '../../api/types';
 import { EditorialMenuButton } from '../../components/content/EditorialMenuButton';
@@ -10,18 +9,20 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { QueryScrollView } from '../../components/states/QueryView';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
+import { useShareText } from '../../hooks/useShareText';
 import { ArticleContent } from './ArticleContent';
 
 function ArticleActions({ article }: { article: Schemas['Article'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const shareText = useShareText();
   const [deleteArticle] = useDeleteArticleMutation();
   return (
     <>
       <IconButton
         icon={ShareIcon}
         label={t('common.share')}
-        onPress={() => void Share.share({ message: `${article.title}\n${article.shareUrl}` })}
+        onPress={() => shareText(`${article.title}\n${article.shareUrl}`)}
       />
       <SaveButton targetType="news" targetId={article.id} isSaved={article.isSaved} />
       <EditorialMenuButton
@@ -34,11 +35,13 @@ function ArticleActions({ article }: { article: Schemas['Article'] }) {
 
 export function ArticleScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params;
+  const navigation = useNavigation();
   const query = useCachedQuery(['article', id], useGetArticleQuery(id));
+  const openCover = (url: string) => navigation.navigate('ImageViewer', { urls: [url], index: 0 });
   return (
     <Screen actions={query.data && <ArticleActions article={query.data} />}>
       <QueryScrollView query={query}>
-        {(article) => <ArticleContent {...article} />}
+        {(article) => <ArticleContent {...article} onOpenCover={openCover} />}
       </QueryScrollView>
     </Screen>
   );

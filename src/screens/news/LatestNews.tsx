@@ -5,9 +5,9 @@ import { useListArticlesInfiniteQuery } from '../../api/news';
 import { Divider } from '../../components/Divider';
 import { SectionTitle } from '../../components/SectionTitle';
 import { QueryView } from '../../components/states/QueryView';
-import { RowsSkeleton } from '../../components/states/Skeleton';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { ArticleRow } from './ArticleRow';
+import { ArticleRowsSkeleton } from './ArticleRowsSkeleton';
 import { NoArticlesState } from './NoArticlesState';
 
 const ARTICLE_COUNT = 5;
@@ -23,7 +23,7 @@ export function LatestNews() {
         title={t('news.latest')}
         action={{ label: t('common.seeAll'), onPress: () => navigation.navigate('News') }}
       />
-      <QueryView query={query} skeleton={<RowsSkeleton rowCount={3} />}>
+      <QueryView query={query} skeleton={<ArticleRowsSkeleton rowCount={3} />}>
         {(articles) =>
           articles.length === 0 ? (
             <NoArticlesState />

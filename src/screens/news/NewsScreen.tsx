@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { NoMatchState } from '../../components/states/NoMatchState';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { ArticleRow } from './ArticleRow';
+import { ArticleRowsSkeleton } from './ArticleRowsSkeleton';
 import { NoArticlesState } from './NoArticlesState';
 import { useCategoryOptions } from './useCategoryOptions';
 
@@ -28,6 +29,7 @@ export function NewsScreen() {
         query={query}
         getKey={(article) => article.id}
         renderItem={(article) => <ArticleRow article={article} />}
+        skeleton={<ArticleRowsSkeleton rowCount={6} />}
         empty={
           category ? <NoMatchState onClear={() => setCategory(undefined)} /> : <NoArticlesState />
         }
