@@ -7,6 +7,7 @@ export const account = defineTranslations({
       title: 'Đăng nhập hoặc đăng ký',
       introduction: 'Nhập email để nhận mã gồm 6 chữ số. Không cần mật khẩu.',
       email: 'Email',
+      emailExample: 'ten@example.com',
       invalidEmail: 'Hãy nhập đúng địa chỉ email, ví dụ ten@example.com.',
       sendCode: 'Gửi mã',
       consent: 'Khi tiếp tục, bạn đồng ý với:',
@@ -62,6 +63,7 @@ export const account = defineTranslations({
       title: 'ログイン・新規登録',
       introduction: 'メールアドレスに6桁のコードをお送りします。パスワードは不要です。',
       email: 'メールアドレス',
+      emailExample: 'name@example.com',
       invalidEmail: 'メールアドレスを正しく入力してください（例：name@example.com）。',
       sendCode: 'コードを送信',
       consent: '続行すると、以下に同意したものとみなされます。',
@@ -73,7 +75,7 @@ export const account = defineTranslations({
       resend: 'コードを再送信',
       resendIn: '{{seconds}}秒後に再送信',
       codeResent: '新しいコードを送信しました。',
-      welcome: 'Hasuへようこそ！表示する名前を決めましょう。',
+      welcome: 'Hasuへようこそ！表示名を決めましょう。',
       finish: '完了',
     },
     legal: { terms: '利用規約', rules: 'コミュニティルール', privacy: 'プライバシー' },
@@ -99,7 +101,7 @@ export const account = defineTranslations({
     },
     deletion: {
       action: 'アカウントを削除',
-      hint: 'プロフィールと保存データを完全に削除します',
+      hint: 'プロフィールと保存データを完全に削除',
       title: 'アカウントを削除しますか？',
       message:
         'プロフィール、メールアドレス、位置、保存した単語と項目が完全に削除され、メッセージも見られなくなります。投稿は「退会したユーザー」として残ります。この操作は取り消せません。',

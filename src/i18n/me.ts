@@ -25,9 +25,9 @@ export const me = defineTranslations({
   },
   ja: {
     guestTitle: 'Hasuへようこそ',
-    guestMessage: 'ログインすると、単語の保存や復習、コミュニティへの参加ができます。',
+    guestMessage: 'ログインして単語を保存し、コミュニティに参加しましょう。',
     restrictedMessage: '閲覧はできますが、投稿・メッセージ・保存はできません。',
-    editProfile: '編集',
+    editProfile: 'プロフィールを編集',
     personal: 'マイメニュー',
     rows: {
       MyWords: 'マイ単語帳',

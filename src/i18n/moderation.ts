@@ -72,9 +72,9 @@ export const moderation = defineTranslations({
     noReports: 'すべて対応済みです',
     noReportsHint: '通報された内容がここに表示されます。',
     noBans: '制限中のアカウントはありません',
-    noBansHint: 'プロフィールや通報の画面から制限できます。',
+    noBansHint: '通報などの画面から制限できます。',
     noActions: 'まだ履歴はありません',
-    noActionsHint: '運営の操作はすべてここに記録されます。',
+    noActionsHint: '運営の操作がここに記録されます。',
     system: 'システム',
     actions: {
       auto_hide: '自動非表示',

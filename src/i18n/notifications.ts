@@ -13,6 +13,11 @@ export const notifications = defineTranslations({
       correction_accepted: 'Góp ý của bạn cho từ {{title}} đã được duyệt',
       correction_rejected: 'Góp ý của bạn cho từ {{title}} không được duyệt',
     },
+    profileEvents: {
+      hidden: 'Quản trị viên đã ẩn hồ sơ của bạn',
+      auto_hidden: 'Hồ sơ của bạn tạm bị ẩn do nhiều người báo cáo',
+      restored: 'Hồ sơ của bạn đã được hiển thị lại',
+    },
     unread: 'Chưa đọc',
     markAllRead: 'Đánh dấu tất cả là đã đọc',
     empty: 'Chưa có thông báo',
@@ -36,7 +41,7 @@ export const notifications = defineTranslations({
   },
   ja: {
     events: {
-      reply: '{{name}}さんが「{{title}}」に返信しました',
+      reply: '{{name}}さんから返信：「{{title}}」',
       message: '{{name}}さんからメッセージが届きました',
       hidden: '運営があなたの投稿を非表示にしました',
       auto_hidden: '複数の通報により、投稿が一時的に非表示になりました',
@@ -45,6 +50,11 @@ export const notifications = defineTranslations({
       unbanned: 'アカウントの制限が解除されました',
       correction_accepted: '「{{title}}」の修正提案が承認されました',
       correction_rejected: '「{{title}}」の修正提案は見送られました',
+    },
+    profileEvents: {
+      hidden: '運営があなたのプロフィールを非表示にしました',
+      auto_hidden: '複数の通報により、プロフィールが一時的に非表示になりました',
+      restored: 'プロフィールの非表示が解除されました',
     },
     unread: '未読',
     markAllRead: 'すべて既読にする',

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useDeleteMeMutation, useSignOutMutation } from '../../api/account';
 import { DetailRow } from '../../components/DetailRow';
+import { Divider } from '../../components/Divider';
 import { MenuRow } from '../../components/MenuRow';
 import { Screen } from '../../components/Screen';
 import { useConfirmation } from '../../components/sheets/useConfirmation';
@@ -59,6 +60,7 @@ export function AccountScreen() {
     <Screen title={t('account.title')}>
       <ScrollView>
         {user && <DetailRow icon={Mail} label={t('account.signIn.email')} value={user.email} />}
+        <Divider />
         <MenuRow
           icon={LogOut}
           title={t('account.signOut.action')}

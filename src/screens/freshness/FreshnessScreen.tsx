@@ -22,13 +22,13 @@ import { useLanguage } from '../../store/hooks';
 
 type Age = Schemas['Freshness']['news'];
 
-interface Item extends Age {
+interface FreshnessItem extends Age {
   title: string;
   detail?: string;
   onPress: () => void;
 }
 
-function ItemRow({ title, detail, updatedAt, isStale, onPress }: Item) {
+function FreshnessRow({ title, detail, updatedAt, isStale, onPress }: FreshnessItem) {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
   const age = updatedAt ? formatRelativeTime(updatedAt) : t('freshness.noData');
@@ -38,21 +38,23 @@ function ItemRow({ title, detail, updatedAt, isStale, onPress }: Item) {
       className="mx-4 min-h-14 flex-row items-center gap-2 border-b border-border py-2.5"
     >
       <View className="flex-1">
-        <Text variant="rowTitle" weight="regular">
-          {title}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="rowTitle" weight="regular" className="shrink">
+            {title}
+          </Text>
+          {isStale && <Tag label={t('freshness.stale')} tone="warning" />}
+        </View>
         <Text variant="caption" color="tertiary">
           {detail ? `${age} · ${detail}` : age}
         </Text>
       </View>
-      {isStale && <Tag label={t('freshness.stale')} tone="warning" />}
       <Icon source={ChevronRight} size={20} color="tertiary" />
     </Touchable>
   );
 }
 
 /** Lists the stale items first. */
-function Section({ title, items }: { title: string; items: Item[] }) {
+function FreshnessSection({ title, items }: { title: string; items: FreshnessItem[] }) {
   if (items.length === 0) return null;
   const sortedItems = [...items].sort(
     (left, right) => Number(right.isStale) - Number(left.isStale),
@@ -61,7 +63,7 @@ function Section({ title, items }: { title: string; items: Item[] }) {
     <>
       <SectionTitle isSubtle title={title} />
       {sortedItems.map((item, index) => (
-        <ItemRow key={index} {...item} />
+        <FreshnessRow key={index} {...item} />
       ))}
     </>
   );
@@ -99,9 +101,9 @@ function FreshnessReport({ rates, forecasts, news, video }: Schemas['Freshness']
         }
         className="mx-4 mt-1"
       />
-      <Section title={t('freshness.content')} items={contentItems} />
-      <Section title={t('freshness.forecasts')} items={forecastItems} />
-      <Section title={t('rates.title')} items={rateItems} />
+      <FreshnessSection title={t('freshness.content')} items={contentItems} />
+      <FreshnessSection title={t('freshness.forecasts')} items={forecastItems} />
+      <FreshnessSection title={t('rates.title')} items={rateItems} />
       <Text variant="caption" color="tertiary" className="px-4 pt-4">
         {t('freshness.criteria')}
       </Text>

@@ -7,6 +7,7 @@ import type { Schemas } from '../../api/types';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
+import { NoMatchState } from '../../components/states/NoMatchState';
 import { RowsSkeleton } from '../../components/states/Skeleton';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useCurrentUser } from '../../store/hooks';
@@ -36,15 +37,19 @@ export function MyPostsScreen() {
         renderItem={(item) => <ContentRow item={item} />}
         skeleton={<RowsSkeleton thumbnailSize={56} />}
         empty={
-          <EmptyState
-            icon={SquarePen}
-            title={t('library.noPosts')}
-            message={t('library.noPostsHint')}
-            action={{
-              label: t('forum.newThread'),
-              onPress: () => navigation.navigate('ThreadForm', {}),
-            }}
-          />
+          targetType ? (
+            <NoMatchState onClear={() => setTargetType(undefined)} />
+          ) : (
+            <EmptyState
+              icon={SquarePen}
+              title={t('library.noPosts')}
+              message={t('library.noPostsHint')}
+              action={{
+                label: t('forum.newThread'),
+                onPress: () => navigation.navigate('ThreadForm', {}),
+              }}
+            />
+          )
         }
       />
     </Screen>

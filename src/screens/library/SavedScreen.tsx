@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
+import { NoMatchState } from '../../components/states/NoMatchState';
 import { RowsSkeleton } from '../../components/states/Skeleton';
 import { useToast } from '../../components/Toast';
 import { useMemberAction } from '../../hooks/useMemberAction';
@@ -64,11 +65,15 @@ export function SavedScreen() {
         renderItem={renderItem}
         skeleton={<RowsSkeleton thumbnailSize={56} />}
         empty={
-          <EmptyState
-            icon={Bookmark}
-            title={t('library.noSaved')}
-            message={t('library.noSavedHint')}
-          />
+          targetType ? (
+            <NoMatchState onClear={() => setTargetType(undefined)} />
+          ) : (
+            <EmptyState
+              icon={Bookmark}
+              title={t('library.noSaved')}
+              message={t('library.noSavedHint')}
+            />
+          )
         }
       />
     </Screen>

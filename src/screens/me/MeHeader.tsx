@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { Logo } from '../../components/Logo';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -49,9 +51,11 @@ export function MemberHeader({ user }: { user: Schemas['User'] }) {
           </Text>
         </View>
         {!user.banned && (
-          <Button
-            variant="secondary"
-            isCompact
+          <IconButton
+            icon={Pencil}
+            size={20}
+            color="secondary"
+            className="rounded-control bg-muted"
             label={t('me.editProfile')}
             onPress={() => navigation.navigate('EditProfile', { user })}
           />

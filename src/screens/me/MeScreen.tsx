@@ -24,8 +24,8 @@ import { useCurrentUser } from '../../store/hooks';
 import { LEGAL_PAGES, useOpenLegalPage } from '../account/useOpenLegalPage';
 import { useUnreadMessageCount } from '../chat/useUnreadMessageCount';
 import { useUnreadNotificationCount } from '../notifications/useUnreadNotificationCount';
-import { MemberRow } from './MemberRow';
 import { GuestHeader, MemberHeader } from './MeHeader';
+import { MemberMenuRow } from './MemberMenuRow';
 import { PreferenceRows } from './PreferenceRows';
 
 const LEGAL_ICONS = { terms: FileText, rules: HeartHandshake, privacy: LockKeyhole };
@@ -44,21 +44,21 @@ export function MeScreen() {
       <ScrollView>
         {user ? <MemberHeader user={user} /> : <GuestHeader />}
 
-        {user?.role === 'moderator' && <MemberRow screen="Moderation" icon={ShieldCheck} />}
+        {user?.role === 'moderator' && <MemberMenuRow screen="Moderation" icon={ShieldCheck} />}
 
         <SectionTitle isSubtle title={t('me.personal')} />
-        <MemberRow screen="MyWords" icon={BookMarked} />
-        <MemberRow screen="Saved" icon={Bookmark} />
-        <MemberRow screen="MyPosts" icon={SquarePen} />
-        <MemberRow screen="Conversations" icon={MessageCircle} badgeCount={messageCount} />
-        <MemberRow screen="Notifications" icon={Bell} badgeCount={notificationCount} />
+        <MemberMenuRow screen="MyWords" icon={BookMarked} />
+        <MemberMenuRow screen="Saved" icon={Bookmark} />
+        <MemberMenuRow screen="MyPosts" icon={SquarePen} />
+        <MemberMenuRow screen="Conversations" icon={MessageCircle} badgeCount={messageCount} />
+        <MemberMenuRow screen="Notifications" icon={Bell} badgeCount={notificationCount} />
 
         <SectionTitle isSubtle title={t('me.settings')} />
         <PreferenceRows />
         {user && (
           <>
-            <MemberRow screen="NotificationSettings" icon={BellDot} />
-            <MemberRow screen="BlockedMembers" icon={UserRoundX} />
+            <MemberMenuRow screen="NotificationSettings" icon={BellDot} />
+            <MemberMenuRow screen="BlockedMembers" icon={UserRoundX} />
             <MenuRow
               icon={KeyRound}
               title={t('account.title')}

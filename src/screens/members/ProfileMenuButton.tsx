@@ -42,7 +42,7 @@ export function ProfileMenuButton({ profile }: { profile: Schemas['Profile'] }) 
   if (profile.isHidden) {
     const target = { targetType: 'member', targetId: profile.id } as const;
     actions.push({
-      label: t('content.decisions.restore'),
+      label: t('members.restore'),
       icon: Eye,
       onPress: () => runMemberAction(() => submitDecision(target, 'restore')),
     });

@@ -1,5 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
@@ -9,12 +10,12 @@ import { useGetProfileQuery } from '../../api/account';
 import type { Schemas } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { HiddenNotice } from '../../components/content/HiddenNotice';
 import { DetailRow } from '../../components/DetailRow';
 import { Divider } from '../../components/Divider';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { QueryScrollView } from '../../components/states/QueryView';
+import { SkeletonBlock, SkeletonGroup } from '../../components/states/Skeleton';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
@@ -24,6 +25,21 @@ import { useCurrentUser, useLanguage } from '../../store/hooks';
 import { useOpenChat } from '../chat/useOpenChat';
 import { ProfileMenuButton } from './ProfileMenuButton';
 
+const AVATAR_SIZE = 96;
+
+function ProfileSkeleton() {
+  return (
+    <SkeletonGroup>
+      <View className="items-center gap-4 px-4">
+        <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} radius={AVATAR_SIZE / 2} />
+        <SkeletonBlock width="50%" height={22} />
+        <SkeletonBlock width="80%" />
+        <SkeletonBlock width="100%" height={52} />
+      </View>
+    </SkeletonGroup>
+  );
+}
+
 function MainAction({ profile }: { profile: Schemas['Profile'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -31,6 +47,7 @@ function MainAction({ profile }: { profile: Schemas['Profile'] }) {
   const openChat = useOpenChat();
 
   if (user?.id === profile.id) {
+    if (user.banned) return null;
     return (
       <Button
         variant="secondary"
@@ -39,8 +56,9 @@ function MainAction({ profile }: { profile: Schemas['Profile'] }) {
       />
     );
   }
-  if (profile.isBlocked)
+  if (profile.isBlocked) {
     return <Notice tone="neutral" icon={UserRoundX} message={t('members.blocked')} />;
+  }
   return (
     <Button
       icon={MessageCircle}
@@ -64,9 +82,16 @@ function ProfileDetails({ profile }: { profile: Schemas['Profile'] }) {
   return (
     <>
       <View className="gap-5 px-4 pb-5">
-        {profile.isHidden && <HiddenNotice />}
+        {profile.isHidden && (
+          <Notice
+            tone="danger"
+            icon={EyeOff}
+            title={t('content.statuses.hidden')}
+            message={t('members.hiddenMessage')}
+          />
+        )}
         <View className="items-center gap-2">
-          <Avatar name={profile.displayName} imageUrl={profile.avatarUrl} size={96} />
+          <Avatar name={profile.displayName} imageUrl={profile.avatarUrl} size={AVATAR_SIZE} />
           <Text role="heading" variant="screenTitle" className="text-center">
             {profile.displayName}
           </Text>
@@ -83,7 +108,7 @@ function ProfileDetails({ profile }: { profile: Schemas['Profile'] }) {
       <Divider />
       <View className="pt-2">
         {location !== '' && (
-          <DetailRow icon={MapPin} label={t('account.profile.country')} value={location} />
+          <DetailRow icon={MapPin} label={t('members.location')} value={location} />
         )}
         <DetailRow
           icon={CalendarDays}
@@ -101,7 +126,7 @@ export function ProfileScreen({ route }: StaticScreenProps<{ id: string }>) {
   const query = useCachedQuery(['profile', id], useGetProfileQuery(id));
   return (
     <Screen actions={query.data && user?.id !== id && <ProfileMenuButton profile={query.data} />}>
-      <QueryScrollView query={query}>
+      <QueryScrollView query={query} skeleton={<ProfileSkeleton />}>
         {(profile) => <ProfileDetails profile={profile} />}
       </QueryScrollView>
     </Screen>

@@ -19,7 +19,7 @@ function ReportList({ reports }: Pick<ReportedItem, 'reports'>) {
   const { t } = useTranslation();
   const getAuthorName = useAuthorName();
   return (
-    <View className="gap-1.5 rounded-control bg-muted p-3">
+    <View className="my-1 gap-1 border-l-2 border-warning pl-3">
       {reports.map(({ reason, note, reporter }) => (
         <Text key={reporter.id} variant="caption" color="secondary">
           <Text variant="caption" weight="semibold">
@@ -43,7 +43,7 @@ export function ReportedItemRow({ item }: { item: ReportedItem }) {
   // A moderator sees a reported message here, never the conversation around it.
   const canOpen = target.targetType !== 'message';
 
-  function decide(decision: 'hide' | 'restore') {
+  function decideReport(decision: 'hide' | 'restore') {
     const targetType = target.targetType as Schemas['ReportableType'];
     return runMemberAction(() =>
       submitDecision({ targetType, targetId: target.targetId }, decision),
@@ -82,16 +82,16 @@ export function ReportedItemRow({ item }: { item: ReportedItem }) {
         <Button
           variant="secondary"
           isCompact
-          className="flex-1"
+          className="grow"
           label={t(isHidden ? 'content.decisions.restore' : 'moderation.keepVisible')}
-          onPress={() => decide('restore')}
+          onPress={() => decideReport('restore')}
         />
         <Button
           variant="danger"
           isCompact
-          className="flex-1"
+          className="grow"
           label={t(isHidden ? 'moderation.keepHidden' : 'content.decisions.hide')}
-          onPress={() => decide('hide')}
+          onPress={() => decideReport('hide')}
         />
       </View>
     </View>

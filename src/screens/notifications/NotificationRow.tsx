@@ -1,3 +1,4 @@
+import BookCheck from 'lucide-react-native/icons/book-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,21 +19,31 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
   const getAuthorName = useAuthorName();
-  const preview = target.targetType === 'member' ? '' : target.excerpt || target.title;
+  const isProfile = target.targetType === 'member';
+  const preview = isProfile ? '' : target.excerpt || target.title;
+
+  function describeEvent() {
+    if (isProfile && (event === 'hidden' || event === 'auto_hidden' || event === 'restored')) {
+      return t(`notifications.profileEvents.${event}`);
+    }
+    const name = actor ? getAuthorName(actor) : '';
+    return t(`notifications.events.${event}`, { name, title: target.title });
+  }
 
   return (
     <Touchable onPress={onPress} className="flex-row gap-3 px-4 py-3">
       {actor ? (
         <AuthorAvatar author={actor} />
       ) : (
-        <IconTile icon={ShieldCheck} size={40} tone="info" />
+        <IconTile
+          icon={target.targetType === 'correction' ? BookCheck : ShieldCheck}
+          size={40}
+          tone="info"
+        />
       )}
       <View className="flex-1 gap-0.5">
         <Text weight={isRead ? 'regular' : 'semibold'} numberOfLines={3}>
-          {t(`notifications.events.${event}`, {
-            name: actor ? getAuthorName(actor) : '',
-            title: target.title,
-          })}
+          {describeEvent()}
         </Text>
         {preview !== '' && (
           <Text variant="caption" color="secondary" numberOfLines={2}>

@@ -65,15 +65,17 @@ export function CodeStep(props: CodeStepProps) {
         autoFocus
       />
       <SubmitButton form={form} label={t('account.signIn.verify')} />
-      <View className="flex-row flex-wrap justify-between">
+      <View className="flex-row flex-wrap gap-2">
         <Button
-          variant="plain"
+          variant="secondary"
+          className="grow"
           isCompact
           label={t('account.signIn.changeEmail')}
           onPress={onChangeEmail}
         />
         <Button
-          variant="plain"
+          variant="secondary"
+          className="grow"
           isCompact
           label={
             cooldownSeconds > 0

@@ -31,7 +31,7 @@ export function EmailStep({ initialEmail, onSubmit }: EmailStepProps) {
         {...emailField}
         error={emailField.error && t('account.signIn.invalidEmail')}
         label={t('account.signIn.email')}
-        placeholder="ten@example.com"
+        placeholder={t('account.signIn.emailExample')}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -5,14 +5,14 @@ import { MenuRow } from '../../components/MenuRow';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import type { Translations } from '../../i18n/resources';
 
-interface MemberRowProps {
+interface MemberMenuRowProps {
   screen: keyof Translations['me']['rows'];
   icon: IconSource;
   badgeCount?: number;
 }
 
 /** Opens a screen that needs an account. */
-export function MemberRow({ screen, ...rowProps }: MemberRowProps) {
+export function MemberMenuRow({ screen, ...rowProps }: MemberMenuRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runMemberAction = useMemberAction();
