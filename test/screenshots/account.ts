@@ -1,28 +1,41 @@
 import { randomUUID } from 'node:crypto';
-import { clickButton, clickTab, fillInput, waitForText } from '../support/preview/pageActions';
+import { openFromTab } from '../support/preview/menuSteps';
+import {
+  chainSteps,
+  clickButton,
+  createClick,
+  fillInput,
+  waitForText,
+} from '../support/preview/pageActions';
+import { LONGEST_DISPLAY_NAME, patchResponse } from '../support/preview/patchResponses';
 import type { Scenario, ScenarioContext } from '../support/preview/Scenario';
 import { readSignInCode } from '../support/server/accounts';
 
-async function openFromMe(context: ScenarioContext, key: string) {
-  await clickTab(context, 'Me');
-  await clickButton(context, context.t(key));
-}
+const openMe = openFromTab('Me');
+const openSignIn = openFromTab('Me', 'common.signIn');
+const openProfileForm = openFromTab('Me', 'me.editProfile');
 
 async function requestCode(context: ScenarioContext) {
   const email = `${randomUUID().slice(0, 8)}@example.com`;
-  await openFromMe(context, 'common.signIn');
+  await openSignIn(context);
   await fillInput(context, context.t('account.signIn.email'), email);
   await clickButton(context, context.t('account.signIn.sendCode'));
   return readSignInCode(context.server, email);
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'me-guest', run: (context) => clickTab(context, 'Me') },
-  { name: 'me-member', account: 'member', run: (context) => clickTab(context, 'Me') },
-  { name: 'me-banned', account: 'banned', run: (context) => clickTab(context, 'Me') },
-  { name: 'theme-sheet', run: (context) => openFromMe(context, 'me.theme') },
-  { name: 'sources', run: (context) => openFromMe(context, 'sources.title') },
-  { name: 'sign-in-email', run: (context) => openFromMe(context, 'common.signIn') },
+  { name: 'me-guest', run: openMe },
+  { name: 'me-member', account: 'member', run: openMe },
+  { name: 'me-banned', account: 'banned', run: openMe },
+  {
+    name: 'me-moderator-longest',
+    account: 'moderator',
+    prepare: patchResponse(/^\/me$/, { displayName: LONGEST_DISPLAY_NAME }),
+    run: openMe,
+  },
+  { name: 'theme-sheet', run: openFromTab('Me', 'me.theme') },
+  { name: 'sources', run: openFromTab('Me', 'sources.title') },
+  { name: 'sign-in-email', run: openSignIn },
   {
     name: 'sign-in-wrong-code',
     async run(context) {
@@ -43,7 +56,7 @@ export const scenarios: Scenario[] = [
     name: 'edit-profile',
     account: 'member',
     async run(context) {
-      await openFromMe(context, 'me.editProfile');
+      await openProfileForm(context);
       await fillInput(context, context.t('account.profile.displayName'), 'Nguyễn '.repeat(7));
       await clickButton(context, context.t('common.saveChanges'));
     },
@@ -51,17 +64,12 @@ export const scenarios: Scenario[] = [
   {
     name: 'city-picker',
     account: 'member',
-    async run(context) {
-      await openFromMe(context, 'me.editProfile');
-      await clickButton(context, context.t('account.profile.city'));
-    },
+    run: chainSteps(openProfileForm, createClick('account.profile.city')),
   },
+  { name: 'account', account: 'member', run: openFromTab('Me', 'account.title') },
   {
     name: 'delete-account',
     account: 'member',
-    async run(context) {
-      await openFromMe(context, 'account.title');
-      await clickButton(context, context.t('account.deletion.action'));
-    },
+    run: openFromTab('Me', 'account.title', 'account.deletion.action'),
   },
 ];

@@ -1,73 +1,51 @@
-import { clickButton, clickTab } from '../support/preview/pageActions';
-import type { Scenario, ScenarioContext } from '../support/preview/Scenario';
+import { EMPTY_PAGE } from '../support/preview/emptyPage';
+import { chainSteps, clickButton, createClick, type Step } from '../support/preview/pageActions';
+import { patchItems, patchResponse, repeatToLength } from '../support/preview/patchResponses';
+import type { Scenario } from '../support/preview/Scenario';
+import {
+  createListStateScenarios,
+  createNextPageScenario,
+  createPageScenarios,
+} from '../support/preview/stateScenarios';
 
-const EMPTY_PAGE = { items: [], nextCursor: null };
-const BLANK_PLAYER = '<body style="background:black">';
+const LIST_PATH = /^\/news$/;
+const ARTICLE_PATH = /^\/news\/[\w-]+$/;
+const LONGEST_TITLE = { title: repeatToLength('Mùa đông đầu tiên ở Nhật cần chuẩn bị gì ', 160) };
 
-const openList = (context: ScenarioContext) => clickButton(context, context.t('common.seeAll'));
-const openArticle = (context: ScenarioContext) => clickButton(context, 'Mùa đông đầu tiên');
-
-async function openArticleForm(context: ScenarioContext) {
-  await openArticle(context);
-  await clickButton(context, context.t('common.more'));
-  await clickButton(context, context.t('common.edit'));
-}
-
-async function scrollToVideos(context: ScenarioContext) {
-  await clickTab(context, 'Learn');
-  await context.page.getByText(context.t('videos.title')).hover();
-  await context.page.mouse.wheel(0, 420);
-}
+const openList = createClick('common.seeAll');
+const openArticle: Step = (context) => clickButton(context, 'Mùa đông đầu tiên');
+const openForm = chainSteps(openArticle, createClick('common.more'), createClick('common.edit'));
+const list = { name: 'list', path: LIST_PATH, open: openList };
 
 export const scenarios: Scenario[] = [
-  { name: 'list', run: openList },
-  { name: 'list-loading', prepare: ({ network }) => network.stallRequests('/news'), run: openList },
+  ...createListStateScenarios(list),
+  createNextPageScenario(list, 'failed'),
+  { name: 'list-longest', prepare: patchItems(LIST_PATH, LONGEST_TITLE), run: openList },
   {
-    name: 'list-empty',
-    prepare: ({ network }) => network.stubResponse('/news', EMPTY_PAGE),
-    run: openList,
+    name: 'list-no-match',
+    prepare: ({ network }) => network.stubResponse(LIST_PATH, EMPTY_PAGE),
+    run: chainSteps(openList, ({ page, t }) =>
+      page.getByText(t('news.categories.life'), { exact: true }).click(),
+    ),
   },
   { name: 'article', run: openArticle },
   {
-    name: 'article-error',
-    prepare: ({ network }) => network.failRequests('/news/'),
+    name: 'article-longest',
+    account: 'moderator',
+    prepare: patchResponse(ARTICLE_PATH, LONGEST_TITLE),
     run: openArticle,
   },
-  { name: 'article-form', account: 'moderator', run: openArticleForm },
+  ...createPageScenarios({ name: 'article', path: ARTICLE_PATH, open: openArticle }),
+  { name: 'cover', run: chainSteps(openArticle, createClick('news.fields.cover')) },
   {
-    name: 'article-preview',
+    name: 'cover-error',
+    prepare: ({ network }) => network.dropRequests('/media/'),
+    run: chainSteps(openArticle, createClick('news.fields.cover')),
+  },
+  { name: 'form', account: 'moderator', run: openForm },
+  {
+    name: 'form-preview',
     account: 'moderator',
-    async run(context) {
-      await openArticleForm(context);
-      await clickButton(context, context.t('news.preview'));
-    },
-  },
-  { name: 'videos', run: scrollToVideos },
-  {
-    name: 'videos-empty',
-    prepare: ({ network }) => network.stubResponse('/videos', EMPTY_PAGE),
-    run: scrollToVideos,
-  },
-  {
-    name: 'video',
-    // The run sends no request to the video's host.
-    prepare: ({ page }) =>
-      page.route(/youtube/, (route) =>
-        route.fulfill({ contentType: 'text/html', body: BLANK_PLAYER }),
-      ),
-    async run(context) {
-      await scrollToVideos(context);
-      await clickButton(context, 'Tự giới thiệu');
-    },
-  },
-  {
-    name: 'video-form-errors',
-    account: 'moderator',
-    async run(context) {
-      await clickTab(context, 'Me');
-      await clickButton(context, context.t('me.rows.Moderation'));
-      await clickButton(context, context.t('moderation.screens.VideoForm'));
-      await clickButton(context, context.t('videos.publish'));
-    },
+    run: chainSteps(openForm, createClick('news.preview')),
   },
 ];

@@ -35,7 +35,10 @@ export function createOfflineScenario({ name, path, open, account }: ScreenReque
 }
 
 /** The loading, error and offline states, and one state for each of `otherConditions`. */
-function createStateScenarios(request: ScreenRequest, otherConditions: Record<string, Step>) {
+export function createStateScenarios(
+  request: ScreenRequest,
+  otherConditions: Record<string, Step> = {},
+) {
   const { name, path, open, account } = request;
   const conditions: Record<string, Step> = {
     loading: ({ network }) => network.stallRequests(path),

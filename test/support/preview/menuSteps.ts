@@ -1,0 +1,31 @@
+import {
+  chainSteps,
+  clickTab,
+  createClick,
+  fillInput,
+  waitForText,
+  type Step,
+} from './pageActions';
+
+/** Opens `tab`, then clicks the button of each translation key in turn. */
+export function openFromTab(tab: string, ...translationKeys: string[]): Step {
+  return chainSteps((context) => clickTab(context, tab), ...translationKeys.map(createClick));
+}
+
+export function openModerationScreen(screen: string): Step {
+  return openFromTab('Me', 'me.rows.Moderation', `moderation.screens.${screen}`);
+}
+
+export function openHomeTile(tile: string): Step {
+  return ({ page, t }) =>
+    page.getByRole('button', { name: t(`home.tiles.${tile}`), exact: true }).click();
+}
+
+/** Pastes `rows` into an editor's CSV form, and waits for the text of `expectedKey`. */
+export function pasteCsv(screen: string, rows: string[], expectedKey: string): Step {
+  return chainSteps(openModerationScreen(screen), async (context) => {
+    await context.page.getByRole('tab', { name: context.t('csvImport.modes.csv') }).click();
+    await fillInput(context, context.t('csvImport.field'), rows.join('\n'));
+    await waitForText(context, context.t(expectedKey));
+  });
+}
