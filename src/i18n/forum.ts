@@ -17,7 +17,7 @@ export const forum = defineTranslations({
     publish: 'Đăng bài',
     fields: {
       title: 'Tiêu đề',
-      titlePlaceholder: 'Bạn muốn hỏi hay chia sẻ gì?',
+      titlePlaceholder: 'Câu hỏi hoặc chia sẻ',
       topic: 'Chủ đề',
       body: 'Nội dung',
       bodyHint: 'Đừng đăng số thẻ cư trú, hộ chiếu hay tài khoản ngân hàng.',

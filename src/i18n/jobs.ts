@@ -11,7 +11,7 @@ export const jobs = defineTranslations({
       part_time: 'Bán thời gian',
       internship: 'Thực tập',
     },
-    search: 'Tìm công việc, công ty',
+    search: 'Tìm việc, công ty',
     empty: 'Chưa có tin nào đang tuyển',
     emptyHints: {
       japanese: 'Công ty bạn cần người biết tiếng Nhật? Hãy đăng tin tuyển dụng.',
@@ -41,7 +41,7 @@ export const jobs = defineTranslations({
       expiresAt: 'Hạn ứng tuyển',
     },
     hints: {
-      title: 'Ví dụ: Phục vụ quán phở, ca tối',
+      title: 'Ví dụ: Phục vụ quán phở',
       employer: 'Tên công ty hoặc cửa hàng',
       description: 'Ghi rõ làm gì, giờ giấc và điều kiện visa. Tin mập mờ dễ bị coi là lừa đảo.',
       workplace: 'Địa chỉ hoặc ga gần nhất',

@@ -4,7 +4,7 @@ export const market = defineTranslations({
   vi: {
     title: 'Chợ',
     kinds: { classified: 'Rao vặt', item: 'Cửa hàng' },
-    search: 'Tìm món đồ bạn cần',
+    search: 'Tìm món đồ',
     empty: { classified: 'Chưa có tin rao vặt', item: 'Chưa có hàng nào đang bán' },
     emptyHints: {
       classified: 'Sắp chuyển nhà hay về nước? Hãy đăng tin bán hoặc tặng lại đồ không dùng nữa.',
@@ -32,7 +32,7 @@ export const market = defineTranslations({
     },
     hints: {
       photoUrls: 'Ảnh đầu tiên là ảnh bìa.',
-      title: 'Ví dụ: Xe đạp 26 inch, có giỏ',
+      title: 'Ví dụ: Xe đạp 26 inch',
       price: 'Nhập giá bằng yên, đồng hoặc cả hai. Nhập 0 nếu tặng miễn phí.',
       description: 'Tình trạng, kích thước và cách nhận hàng.',
     },
@@ -48,7 +48,7 @@ export const market = defineTranslations({
     shop: {
       newest: 'Cửa hàng mới',
       all: 'Tất cả cửa hàng',
-      search: 'Tìm theo tên hoặc thành phố',
+      search: 'Tìm tên, thành phố',
       empty: 'Chưa có cửa hàng nào',
       open: 'Mở cửa hàng',
       mine: 'Cửa hàng của tôi',

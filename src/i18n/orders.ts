@@ -3,7 +3,7 @@ import { defineTranslations } from './defineTranslations';
 export const orders = defineTranslations({
   vi: {
     title: 'Đơn hàng XKLĐ',
-    search: 'Tìm ngành nghề, tỉnh',
+    search: 'Tìm ngành, tỉnh',
     empty: 'Chưa có đơn hàng đang tuyển',
     emptyHint: 'Trong lúc chờ đơn mới, bạn có thể đọc đánh giá các công ty XKLĐ ở mục Địa điểm.',
     minSalary: 'Lương tháng tối thiểu',

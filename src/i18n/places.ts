@@ -11,7 +11,7 @@ export const places = defineTranslations({
       school: 'Trường học',
       organisation: 'Tổ chức',
     },
-    search: 'Tìm theo tên hoặc địa chỉ',
+    search: 'Tìm tên hoặc địa chỉ',
     empty: 'Chưa có địa điểm nào',
     emptyHint: 'Trung tâm, công ty, nhà ga và siêu thị sẽ hiện ở đây.',
     switchTo: { VN: 'Xem ở Việt Nam', JP: 'Xem ở Nhật Bản' },

@@ -10,6 +10,9 @@ import { DongEstimate } from '../../rates/DongEstimate';
 import { usePayList, type Wages } from './usePayList';
 import { VacancyTag } from './VacancyTag';
 
+/** Keeps the largest allowed wage on one line at a screen width of 320 pt. */
+const MAX_AMOUNT_FONT_SCALE = 1.1;
+
 interface VacancyHeaderProps {
   title: string;
   wages: Wages;
@@ -34,10 +37,15 @@ export function VacancyHeader({ title, wages, vacancy, tags }: VacancyHeaderProp
       <Card className="gap-2">
         {payList.map(({ yenAmount, period }, index) => (
           <View key={period}>
-            <Text variant={index === 0 ? 'figure' : 'sectionTitle'}>
-              {formatYen(yenAmount)}
+            <View className="flex-row flex-wrap items-baseline">
+              <Text
+                variant={index === 0 ? 'figure' : 'sectionTitle'}
+                maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
+              >
+                {formatYen(yenAmount)}
+              </Text>
               <Text color="tertiary">{period}</Text>
-            </Text>
+            </View>
             <DongEstimate yenAmount={yenAmount} />
           </View>
         ))}

@@ -38,18 +38,16 @@ export function VacancyRow({
       <Text variant="label" weight="regular" color="secondary" numberOfLines={1}>
         {subtitle}
       </Text>
-      <View className="flex-row items-baseline gap-3">
-        <View className="flex-1 flex-row flex-wrap gap-x-3">
-          {payList.map(({ yenAmount, period }) => (
-            <Text key={period} variant="sectionTitle" color={color}>
-              {formatYen(yenAmount)}
-              <Text variant="caption" color="tertiary">
-                {period}
-              </Text>
+      <View className="flex-row flex-wrap items-baseline gap-x-3">
+        {payList.map(({ yenAmount, period }) => (
+          <Text key={period} variant="sectionTitle" color={color}>
+            {formatYen(yenAmount)}
+            <Text variant="caption" color="tertiary">
+              {period}
             </Text>
-          ))}
-        </View>
-        <Text variant="caption" color="tertiary">
+          </Text>
+        ))}
+        <Text variant="caption" color="tertiary" className="ml-auto">
           {caption}
         </Text>
       </View>
