@@ -4,7 +4,7 @@ export const account = defineTranslations({
   vi: {
     title: 'Tài khoản',
     signIn: {
-      title: 'Đăng nhập hoặc đăng ký',
+      title: 'Đăng nhập hoặc đăng\u00a0ký',
       introduction: 'Nhập email để nhận mã gồm 6 chữ số. Không cần mật khẩu.',
       email: 'Email',
       emailExample: 'ten@example.com',

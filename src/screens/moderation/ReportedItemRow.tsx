@@ -82,14 +82,14 @@ export function ReportedItemRow({ item }: { item: ReportedItem }) {
         <Button
           variant="secondary"
           isCompact
-          className="grow"
+          className="flex-1"
           label={t(isHidden ? 'content.decisions.restore' : 'moderation.keepVisible')}
           onPress={() => decideReport('restore')}
         />
         <Button
           variant="danger"
           isCompact
-          className="grow"
+          className="flex-1"
           label={t(isHidden ? 'moderation.keepHidden' : 'content.decisions.hide')}
           onPress={() => decideReport('hide')}
         />

@@ -23,9 +23,9 @@ function RateRow({ rate }: { rate: Rate }) {
       onPress={() => navigation.navigate('Rate', { code: rate.code })}
       className="mx-4 min-h-16 justify-center gap-0.5 border-b border-border py-2.5"
     >
-      {/* With large text the prices wrap below the name. */}
+      {/* Without room beside the name, the prices wrap below it. */}
       <View className="flex-row flex-wrap justify-end gap-x-2">
-        <View className="grow basis-16">
+        <View className={isGold ? 'grow basis-28' : 'grow basis-16'}>
           <Text weight="semibold">{isGold ? name : rate.code}</Text>
           {!isGold && (
             <Text variant="caption" color="tertiary">
