@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { openFromTab } from '../support/preview/menuSteps';
+import { openFromTab, waitForSheet } from '../support/preview/menuSteps';
 import {
   chainSteps,
   clickButton,
@@ -12,7 +12,7 @@ import type { Scenario, ScenarioContext } from '../support/preview/Scenario';
 import { readSignInCode } from '../support/server/accounts';
 
 const openMe = openFromTab('Me');
-const openSignIn = openFromTab('Me', 'common.signIn');
+const openSignIn = chainSteps(openFromTab('Me', 'common.signIn'), waitForSheet);
 const openProfileForm = openFromTab('Me', 'me.editProfile');
 
 async function requestCode(context: ScenarioContext) {

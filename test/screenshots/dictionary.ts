@@ -1,4 +1,4 @@
-import { openFromTab, openModerationScreen } from '../support/preview/menuSteps';
+import { openFromTab, openModerationScreen, waitForSheet } from '../support/preview/menuSteps';
 import {
   chainSteps,
   clickButton,
@@ -21,7 +21,6 @@ import { saveWords } from '../support/server/words';
 
 export const needsDictionary = true;
 
-const SHEET_OPENING_MS = 600;
 const STROKE_ANIMATION_MS = 2000;
 const SEARCH_PATH = /^\/dictionary$/;
 const CORRECTIONS_PATH = /^\/moderation\/dictionary-corrections$/;
@@ -154,7 +153,7 @@ const correctionScenarios: Scenario[] = [
     run: chainSteps(
       openWord('残業'),
       createClick('dictionary.correction.suggest'),
-      ({ page }) => page.waitForTimeout(SHEET_OPENING_MS),
+      waitForSheet,
       createClick('dictionary.correction.send'),
     ),
   },

@@ -7,6 +7,11 @@ import {
   type Step,
 } from './pageActions';
 
+const SHEET_OPENING_MS = 600;
+
+/** Focusing a field of a sheet that is still opening makes the browser scroll the whole app. */
+export const waitForSheet: Step = ({ page }) => page.waitForTimeout(SHEET_OPENING_MS);
+
 /** Opens `tab`, then clicks the button of each translation key in turn. */
 export function openFromTab(tab: string, ...translationKeys: string[]): Step {
   return chainSteps((context) => clickTab(context, tab), ...translationKeys.map(createClick));
