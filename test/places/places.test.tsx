@@ -1,9 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import type { PositionResult } from '../../src/device/DeviceServices';
-import { fillField, openTab, pressButton, signUpInSheet } from '../support/interactions';
+import {
+  chooseMenuAction,
+  fillField,
+  openTab,
+  pressButton,
+  signUpInSheet,
+} from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createMember, createModerator } from '../support/server/accounts';
+import { callApi } from '../support/server/callApi';
 import { runSql } from '../support/server/runSql';
 import type { Session } from '../support/server/startServer';
 import { setUpServer } from '../support/setUpServer';
@@ -126,4 +133,19 @@ it('confirms typed coordinates in Japanese when that is the language', async () 
   await pressButton(app, app.t('places.add'));
   await fillField(app, app.t('places.fields.coordinates'), '21.0285, 105.8542');
   expect(await screen.findByText('緯度 21.02850、経度 105.85420')).toBeVisible();
+});
+
+it("reports another member's review", async () => {
+  const place = await createPlace(server, moderator, 'Sen Hồng');
+  const review = await callApi(server, `PUT /places/${place.id}/review`, {
+    token: moderator.token,
+    body: { stars: 1, text: 'Thu phí cao' },
+  });
+  const app = await renderApp({ serverUrl: server.serverUrl, session: await createMember(server) });
+  await openPlace(app, 'Sen Hồng');
+  await chooseMenuAction(app, app.t('content.report.title'));
+  await app.user.press(await screen.findByText(app.t('content.report.reasons.spam')));
+  await pressButton(app, app.t('content.report.send'));
+  await screen.findByText(app.t('content.report.sent'));
+  expect(await runSql(server, 'SELECT target_id FROM reports')).toEqual([{ target_id: review.id }]);
 });

@@ -1,6 +1,6 @@
 import ShareIcon from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { Share, View } from 'react-native';
+import { View } from 'react-native';
 import type { Conversation, Message } from '../../api/chat';
 import { useAuthorName } from '../../components/content/Author';
 import { StatusTag } from '../../components/content/StatusTag';
@@ -8,6 +8,7 @@ import { useContentActions } from '../../components/content/useContentActions';
 import { useActionMenu, type MenuAction } from '../../components/sheets/useActionMenu';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useShareText } from '../../hooks/useShareText';
 import { QuotedListing } from './ListingCard';
 import { MessageBubble } from './MessageBubble';
 
@@ -28,6 +29,7 @@ export function StoredMessage({
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const getAuthorName = useAuthorName();
+  const shareText = useShareText();
   const openMenu = useActionMenu();
   const isOwn = message.senderId !== otherMember.id;
   const isHidden = message.status === 'hidden';
@@ -41,7 +43,7 @@ export function StoredMessage({
   const shareAction: MenuAction = {
     label: t('chat.shareText'),
     icon: ShareIcon,
-    onPress: () => void Share.share({ message: message.text }),
+    onPress: () => shareText(message.text),
   };
   const actions = [...(message.text ? [shareAction] : []), ...(isOwn ? [] : safetyActions)];
 
