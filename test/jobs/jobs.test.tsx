@@ -42,7 +42,7 @@ async function submitNewJob({ expiresAt = '2090-03-31', ...fields }) {
 }
 
 it('opens a new job after publishing it', async () => {
-  await submitNewJob({});
+  const app = await submitNewJob({});
   expect(await screen.findByText('Osaka · Quận Chuo')).toBeVisible();
   expect(screen.getByText(/^250\.000\syên$/)).toBeVisible();
   expect(screen.getByText(app.t('jobs.vacancy.perMonth'))).toBeVisible();
