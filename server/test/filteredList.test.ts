@@ -6,11 +6,12 @@ import { startTestServer } from './support/testServer.js';
 const { guest, database, createMember } = await startTestServer();
 const seller = await createMember();
 
-/** More than the longest scan, so that each plan of a filtered list decides some page. */
-const LISTING_COUNT = 2500;
+/** More than the recent period holds, so that each plan of a filtered list decides some page. */
+const LISTING_COUNT = 7000;
 const WORDS = {
   everywhere: () => true,
   frequent: (index) => index % 10 === 0,
+  occasional: (index) => index % 100 === 99,
   rare: (index) => index % 400 === 399,
   newest: (index) => index < 8,
   oldest: (index) => index >= LISTING_COUNT - 8,
@@ -25,7 +26,7 @@ const listings = Array.from({ length: LISTING_COUNT }, (_listing, index) => ({
 }));
 await database.query(
   `INSERT INTO listings (id, author_id, title, description, city_id, price_jpy, search_vector, created_at)
-   SELECT id, $1, 'Xe đạp', '', 'jp-tokyo', price, vector, now() - index * interval '1 minute'
+   SELECT id, $1, 'Xe đạp', '', 'jp-tokyo', price, vector, now() - index * interval '20 minutes'
    FROM jsonb_to_recordset($2) AS listing (id uuid, index integer, price integer, vector tsvector)`,
   [seller.id, JSON.stringify(listings)],
 );

@@ -1,5 +1,5 @@
-/** An SQL array of the members whom the viewer, `$1`, blocked. */
-export const BLOCKED_IDS_SQL = 'ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = $1)';
+/** An SQL array of the members whom the viewer, `$1`, blocked. A subquery is evaluated once. */
+export const BLOCKED_IDS_SQL = '(SELECT list_blocked_ids($1))::uuid[]';
 
 /**
  * The visibility rule, as an SQL condition on the table alias `alias`. Hidden content is visible
@@ -11,7 +11,7 @@ export function buildVisibilitySql(alias: string, authorColumn = 'author_id'): s
   return `CASE WHEN $1::uuid IS NULL THEN NOT ${alias}.hidden ELSE (
     NOT ${alias}.hidden
     OR ${authorId} = $1
-    OR EXISTS (SELECT FROM users WHERE id = $1 AND role = 'moderator' AND NOT banned)
+    OR (SELECT is_active_moderator($1))
   ) AND ${authorId} <> ALL (${BLOCKED_IDS_SQL}) END`;
 }
 

@@ -4,7 +4,7 @@ import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
-import { buildFilteredListSql } from '../../http/filteredList.js';
+import { buildFilteredListSql, type FilteredList } from '../../http/filteredList.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
 import { buildSearchFilter } from '../../text/searchFilter.js';
 import { buildSearchQuery, buildSearchVector } from '../../text/textSearch.js';
@@ -56,13 +56,18 @@ function toThread(config: Config, row: ThreadRow): Thread {
 
 export async function listThreads({ database, config, viewer }: ViewerContext, query: ThreadQuery) {
   const values: unknown[] = [viewer?.id];
-  const list = {
+  const list: FilteredList = {
     table: 'threads',
     alias: 't',
     columnsSql: THREAD_COLUMNS_SQL,
     keysSql: 't.id, t.last_activity_at AS "lastActivityAt"',
     scopeSql: `${buildVisibilitySql('t')} AND ${buildFiltersSql(values, { 't.topic =': query.topic })}`,
-    filters: [buildSearchFilter(values, buildSearchQuery(query.q), { table: 'threads' })],
+    filters: [
+      buildSearchFilter(values, buildSearchQuery(query.q), {
+        table: 'threads',
+        timeColumn: 'last_activity_at',
+      }),
+    ],
   };
   const page = await queryPage<ThreadRow>(
     database,

@@ -3,7 +3,11 @@ import { addParameter, buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
-import { buildFilteredListSql } from '../../http/filteredList.js';
+import {
+  buildFilteredListSql,
+  LARGE_SAMPLE_SIZE,
+  type FilteredList,
+} from '../../http/filteredList.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
 import { buildSearchFilter } from '../../text/searchFilter.js';
 import { buildSearchQuery, buildSearchVector } from '../../text/textSearch.js';
@@ -65,9 +69,15 @@ function toJobValues(job: JobInput) {
 }
 
 /** Each kind has its own search index. */
-function buildJobSearchFilter(values: unknown[], { q, kind }: JobQuery) {
+function buildJobSearchFilter(values: unknown[], { q, kind, prefecture }: JobQuery) {
   const indexedVectorSql = kind && `CASE WHEN kind = '${kind}' THEN search_vector END`;
-  return buildSearchFilter(values, buildSearchQuery(q), { table: 'jobs', indexedVectorSql });
+  // The latest weeks of one prefecture hold too few jobs for a page.
+  const timeColumn = prefecture ? undefined : 'created_at';
+  return buildSearchFilter(values, buildSearchQuery(q), {
+    table: 'jobs',
+    indexedVectorSql,
+    timeColumn,
+  });
 }
 
 function buildWageFilter(values: unknown[], { minHourlyWageJpy }: JobQuery, filtersSql: string) {
@@ -87,13 +97,14 @@ export async function listJobs({ database, clock, viewer }: ViewerContext, query
     'j.prefecture =': query.prefecture,
     'j.employment_type =': query.employmentType,
   })}`;
-  const list = {
+  const list: FilteredList = {
     table: 'jobs',
     alias: 'j',
     columnsSql: SUMMARY_COLUMNS_SQL,
     keysSql: 'j.id, j.created_at AS "createdAt"',
     scopeSql: `${buildVisibilitySql('j')} AND ${filtersSql}`,
     filters: [buildJobSearchFilter(values, query), buildWageFilter(values, query, filtersSql)],
+    sampleSize: query.prefecture ? LARGE_SAMPLE_SIZE : undefined,
   };
   const page = await queryPage<Omit<JobSummary, 'region'>>(
     database,

@@ -4,7 +4,11 @@ import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
-import { buildFilteredListSql } from '../../http/filteredList.js';
+import {
+  buildFilteredListSql,
+  LARGE_SAMPLE_SIZE,
+  type FilteredList,
+} from '../../http/filteredList.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
 import { buildSearchFilter } from '../../text/searchFilter.js';
 import { buildSearchQuery } from '../../text/textSearch.js';
@@ -71,16 +75,22 @@ export async function listListings(context: ViewerContext, query: ListingQuery) 
     'l.shop_id =': query.shopId,
     'l.city_id =': query.cityId,
   });
-  const list = {
+  // The latest weeks of one city or shop hold too few listings for a page.
+  const isWideSearch = Boolean(query.q) && !query.cityId && !query.shopId;
+  const list: FilteredList = {
     table: LISTINGS_SQL,
     alias: 'l',
     columnsSql: SUMMARY_COLUMNS_SQL,
     keysSql: 'l.id, l.created_at AS "createdAt"',
     scopeSql: `${buildVisibilitySql('l')} AND l.status <> 'closed' AND ${filtersSql}`,
     filters: [
-      buildSearchFilter(values, buildSearchQuery(query.q), { table: 'listings' }),
+      buildSearchFilter(values, buildSearchQuery(query.q), {
+        table: 'listings',
+        timeColumn: isWideSearch ? 'created_at' : undefined,
+      }),
       buildPriceFilter(values, query, filtersSql),
     ],
+    sampleSize: isWideSearch ? undefined : LARGE_SAMPLE_SIZE,
   };
   const page = await queryPage<SummaryRow>(
     database,

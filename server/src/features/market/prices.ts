@@ -13,14 +13,6 @@ export function normalizePrices({ priceJpy, priceVnd }: Prices): Prices {
   return { priceJpy: priceJpy || null, priceVnd: priceVnd || null };
 }
 
-/** An SQL expression for `amountSql` in the other currency, at the newest rate; null without one. */
-function buildConversionSql(amountSql: string, currency: PriceQuery['currency']): string {
-  return `(
-    SELECT least(${amountSql} ${currency === 'JPY' ? '*' : '/'} buy_vnd, ${MAX_PRICE_VND + 1})
-    FROM rate_quotes WHERE code = 'JPY' ORDER BY at DESC LIMIT 1
-  )`;
-}
-
 /**
  * The price filter on the alias `l`; it appends its bounds to `values`. The price stated in
  * `currency` decides; without one, the converted price does. Without a rate, only 0 has a known
@@ -36,9 +28,12 @@ export function buildPriceFilter(
   const [column, otherColumn] = PRICE_COLUMNS[currency];
   const minSql = `${addParameter(values, minPrice)}::bigint`;
   const maxSql = `${addParameter(values, maxPrice ?? MAX_PRICE_VND)}::bigint`;
+  const convertSql = `${currency === 'JPY' ? '*' : '/'} get_dong_per_yen()`;
   // A subquery is evaluated once, not for each row.
-  const otherMinSql = `(SELECT coalesce(ceil(${buildConversionSql(minSql, currency)})::bigint, ${minSql}))`;
-  const otherMaxSql = `(SELECT coalesce(floor(${buildConversionSql(maxSql, currency)})::bigint, 0))`;
+  const buildBoundSql = (amountSql: string, fallbackSql: string) =>
+    `(SELECT least(coalesce(${amountSql}, ${fallbackSql}), ${MAX_PRICE_VND + 1})::bigint)`;
+  const otherMinSql = buildBoundSql(`ceil(${minSql} ${convertSql})`, minSql);
+  const otherMaxSql = buildBoundSql(`floor(${maxSql} ${convertSql})`, '0');
   const sql = `(
     l.${column} BETWEEN ${minSql} AND ${maxSql}
     OR l.${column} IS NULL AND l.${otherColumn} BETWEEN ${otherMinSql} AND ${otherMaxSql}

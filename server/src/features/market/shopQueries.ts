@@ -4,7 +4,7 @@ import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { ApiError, requireFound } from '../../http/errors.js';
-import { buildFilteredListSql } from '../../http/filteredList.js';
+import { buildFilteredListSql, type FilteredList } from '../../http/filteredList.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
 import { buildSearchFilter } from '../../text/searchFilter.js';
 import { buildSearchQuery } from '../../text/textSearch.js';
@@ -41,7 +41,7 @@ export async function listShops({ database, config, viewer }: ViewerContext, que
     's.author_id =': query.ownerId,
     's.city_id =': query.cityId,
   });
-  const list = {
+  const list: FilteredList = {
     table: 'shops',
     alias: 's',
     columnsSql: SUMMARY_COLUMNS_SQL,

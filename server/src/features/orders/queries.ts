@@ -3,7 +3,7 @@ import { addParameter, buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow, queryRows, runStatement } from '../../database/query.js';
 import { requireFound, ValidationError } from '../../http/errors.js';
-import { buildFilteredListSql } from '../../http/filteredList.js';
+import { buildFilteredListSql, type FilteredList } from '../../http/filteredList.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
 import { buildSearchFilter } from '../../text/searchFilter.js';
 import { buildSearchQuery, buildSearchVector } from '../../text/textSearch.js';
@@ -81,7 +81,7 @@ function buildScopeSql(values: unknown[], query: OrderQuery): string {
 
 export async function listOrders({ database, clock, viewer }: ViewerContext, query: OrderQuery) {
   const values: unknown[] = [viewer?.id, clock.now()];
-  const list = {
+  const list: FilteredList = {
     table: 'labour_orders',
     alias: 'o',
     columnsSql: ORDER_COLUMNS_SQL,

@@ -1,6 +1,6 @@
 import { addParameter, buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
-import { buildFilteredListSql } from '../../http/filteredList.js';
+import { buildFilteredListSql, type FilteredList } from '../../http/filteredList.js';
 import { mapPage, queryPage, type Page, type PageOrder } from '../../http/pagination.js';
 import { buildSearchFilter } from '../../text/searchFilter.js';
 import { PLACE_COLUMNS_SQL } from './placeQueries.js';
@@ -9,7 +9,7 @@ import type { PlaceQuery, PlaceSummary } from './schemas.js';
 
 const KANJI = /\p{sc=Han}/u;
 /** A scan by distance costs several times as much per row as one by name. */
-const NEAREST_SAMPLE_SIZE = 50;
+const NEAREST_SAMPLE_SIZE = 60;
 
 type PlaceRow = Omit<PlaceSummary, 'distanceKm'>;
 
@@ -62,7 +62,7 @@ async function listNearestPlaces(database: Queryable, query: PlaceQuery) {
   const values: unknown[] = [query.lat, query.lng];
   // A subquery is evaluated once, not for each row.
   const chordSql = 'p.unit_vector <-> (SELECT to_unit_vector($1, $2)) AS chord';
-  const list = {
+  const list: FilteredList = {
     ...buildPlaceList(values, query),
     columnsSql: `${PLACE_COLUMNS_SQL}, ${chordSql}`,
     keysSql: `p.id, ${chordSql}`,
@@ -84,7 +84,7 @@ async function listNearestPlaces(database: Queryable, query: PlaceQuery) {
 /** The station named exactly as the query comes first: 東京 is also in hundreds of addresses. */
 async function listPlacesByName(database: Queryable, query: PlaceQuery) {
   const values: unknown[] = [];
-  const list = {
+  const list: FilteredList = {
     ...buildPlaceList(values, query),
     columnsSql: `${PLACE_COLUMNS_SQL}, p.name AS "sortName"`,
     keysSql: 'p.id, p.name AS "sortName"',
