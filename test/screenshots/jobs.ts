@@ -8,7 +8,11 @@ import {
 } from '../support/preview/pageActions';
 import { patchItems, patchResponse, repeatToLength } from '../support/preview/patchResponses';
 import type { Scenario, ScenarioContext } from '../support/preview/Scenario';
-import { createOfflineScenario, createPageScenarios } from '../support/preview/stateScenarios';
+import {
+  createNextPageScenario,
+  createOfflineScenario,
+  createPageScenarios,
+} from '../support/preview/stateScenarios';
 
 const LIST_PATH = /^\/jobs$/;
 const JOB_PATH = /^\/jobs\/[^/]+$/;
@@ -46,6 +50,7 @@ const LONGEST_JOB = {
 export const scenarios: Scenario[] = [
   ...createListScenarios({ path: '/jobs', openList, searchKey: 'jobs.search' }),
   createOfflineScenario({ name: 'list', path: LIST_PATH, open: openList }),
+  createNextPageScenario({ name: 'list', path: LIST_PATH, open: openList }, 'failed'),
   {
     name: 'list-baito',
     run: chainSteps(openList, ({ page, t }) =>

@@ -3,7 +3,10 @@ import { openFromTab } from '../support/preview/menuSteps';
 import { chainSteps } from '../support/preview/pageActions';
 import { patchItems, repeatToLength } from '../support/preview/patchResponses';
 import type { Scenario } from '../support/preview/Scenario';
-import { createListStateScenarios } from '../support/preview/stateScenarios';
+import {
+  createListStateScenarios,
+  createNextPageScenario,
+} from '../support/preview/stateScenarios';
 
 const saved = {
   name: 'saved',
@@ -21,6 +24,7 @@ const myPosts = {
 
 export const scenarios: Scenario[] = [
   ...createListStateScenarios(saved),
+  createNextPageScenario(saved, 'failed'),
   {
     name: 'saved-no-match',
     account: 'member',

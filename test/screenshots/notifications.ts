@@ -1,7 +1,11 @@
 import { openFromTab } from '../support/preview/menuSteps';
 import { patchResponse, repeatToLength, withLongestName } from '../support/preview/patchResponses';
 import type { Scenario } from '../support/preview/Scenario';
-import { createListStateScenarios, createStateScenarios } from '../support/preview/stateScenarios';
+import {
+  createListStateScenarios,
+  createNextPageScenario,
+  createStateScenarios,
+} from '../support/preview/stateScenarios';
 
 const inbox = {
   name: 'inbox',
@@ -42,6 +46,7 @@ const addDecisions = patchResponse(inbox.path, ({ items }) => {
 
 export const scenarios: Scenario[] = [
   ...createListStateScenarios(inbox),
+  createNextPageScenario(inbox, 'loading'),
   { name: 'inbox-decisions', account: 'member', prepare: addDecisions, run: inbox.open },
   { name: 'settings', account: 'member', run: settings.open },
   ...createStateScenarios(settings),

@@ -7,7 +7,11 @@ import {
   type Changes,
 } from '../support/preview/patchResponses';
 import type { Scenario, ScenarioContext } from '../support/preview/Scenario';
-import { createOfflineScenario, createPageScenarios } from '../support/preview/stateScenarios';
+import {
+  createNextPageScenario,
+  createOfflineScenario,
+  createPageScenarios,
+} from '../support/preview/stateScenarios';
 
 const LIST_PATH = /^\/orders$/;
 const ORDER_PATH = /^\/orders\/[^/]+$/;
@@ -35,6 +39,7 @@ async function openForm(context: ScenarioContext) {
 export const scenarios: Scenario[] = [
   ...createListScenarios({ path: '/orders', openList, searchKey: 'orders.search' }),
   createOfflineScenario({ name: 'list', path: LIST_PATH, open: openList }),
+  createNextPageScenario({ name: 'list', path: LIST_PATH, open: openList }, 'loading'),
   {
     name: 'list-moderator-longest-text',
     account: 'moderator',

@@ -15,7 +15,11 @@ import {
   withLongestName,
 } from '../support/preview/patchResponses';
 import type { Scenario } from '../support/preview/Scenario';
-import { createPageScenarios } from '../support/preview/stateScenarios';
+import {
+  createNextPageScenario,
+  createOfflineScenario,
+  createPageScenarios,
+} from '../support/preview/stateScenarios';
 
 const LIST_PATH = /^\/shops$/;
 const SHOP_PATH = /^\/shops\/[^/]+$/;
@@ -54,6 +58,8 @@ export const scenarios: Scenario[] = [
   },
   { name: 'list-no-match', run: createSearch() },
   { name: 'list-error', run: createSearch(({ network }) => network.failRequests(LIST_PATH)) },
+  createOfflineScenario({ name: 'list', path: LIST_PATH, open: openList }),
+  createNextPageScenario({ name: 'list', path: LIST_PATH, open: openList }, 'failed'),
   { name: 'shop-owner', account: 'secondMember', run: openShop },
   ...createPageScenarios({ name: 'shop', path: SHOP_PATH, open: openShop }),
   {

@@ -3,7 +3,11 @@ import { openFromTab, openModerationScreen } from '../support/preview/menuSteps'
 import { chainSteps, clickButton, createClick } from '../support/preview/pageActions';
 import { patchResponse, repeatToLength } from '../support/preview/patchResponses';
 import type { Scenario } from '../support/preview/Scenario';
-import { createListStateScenarios, createPageScenarios } from '../support/preview/stateScenarios';
+import {
+  createListStateScenarios,
+  createNextPageScenario,
+  createPageScenarios,
+} from '../support/preview/stateScenarios';
 
 const LIST_PATH = /^\/videos$/;
 const VIDEO_PATH = /^\/videos\/[\w-]+$/;
@@ -15,6 +19,7 @@ const openVideo = chainSteps(openList, (context) => clickButton(context, 'Tự g
 
 export const scenarios: Scenario[] = [
   ...createListStateScenarios({ name: 'list', path: LIST_PATH, open: openList }),
+  createNextPageScenario({ name: 'list', path: LIST_PATH, open: openList }, 'failed'),
   {
     name: 'list-no-match',
     prepare: ({ network }) => network.stubResponse(LIST_PATH, EMPTY_PAGE),
