@@ -7,6 +7,8 @@ import { vi } from 'date-fns/locale/vi';
 import { parseISO } from 'date-fns/parseISO';
 import type { Language } from './language';
 
+export type Currency = 'JPY' | 'VND';
+
 const CONVENTIONS = {
   vi: { locale: vi, datePattern: 'dd/MM/yyyy', yenSuffix: '\u00a0yên', justNow: 'Vừa xong' },
   ja: { locale: ja, datePattern: 'yyyy年M月d日', yenSuffix: '円', justNow: 'たった今' },
@@ -43,10 +45,15 @@ export function createFormatters(language: Language) {
     return formatDistanceStrict(date, now, { locale, addSuffix: true, roundingMethod: 'floor' });
   }
 
+  const formatYen = (amount: number) => `${formatNumber(amount)}${yenSuffix}`;
+  const formatDong = (amount: number) => `${formatNumber(amount, 0, 2)}\u00a0₫`;
+
   return {
     formatNumber,
-    formatYen: (amount: number) => `${formatNumber(amount)}${yenSuffix}`,
-    formatDong: (amount: number) => `${formatNumber(amount, 0, 2)}\u00a0₫`,
+    formatYen,
+    formatDong,
+    formatMoney: (amount: number, currency: Currency) =>
+      currency === 'JPY' ? formatYen(amount) : formatDong(amount),
     formatDate,
     formatTime: (timestamp: string) => formatDate(timestamp, 'HH:mm'),
     formatDateTime: (timestamp: string) => formatDate(timestamp, `${datePattern} HH:mm`),

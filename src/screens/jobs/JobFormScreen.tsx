@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import { FormBody } from '../../components/form/FormBody';
+import { MoneyField } from '../../components/form/MoneyField';
 import { PrefectureField } from '../../components/form/PrefectureField';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
@@ -10,7 +11,6 @@ import { getToday } from '../../lib/vacancy';
 import { useEmploymentTypeOptions } from './useEmploymentTypeOptions';
 import { useJobForm, type JobFormParams } from './useJobForm';
 import { useJobKindOptions } from './useJobKindOptions';
-import { YenField } from './vacancy/YenField';
 
 const LEVEL_OPTIONS = (['N5', 'N4', 'N3', 'N2', 'N1'] as const).map((level) => ({
   value: level,
@@ -55,12 +55,14 @@ export function JobFormScreen({ route }: StaticScreenProps<JobFormParams>) {
           label={t('jobs.fields.workplace')}
           placeholder={t('jobs.hints.workplace')}
         />
-        <YenField
+        <MoneyField
+          currency="JPY"
           {...form.getField('hourlyWageJpy')}
           label={t('jobs.fields.hourlyWageJpy')}
           hint={t('jobs.hints.wage')}
         />
-        <YenField
+        <MoneyField
+          currency="JPY"
           {...form.getField('monthlySalaryJpy')}
           onChange={form.changeMonthlySalary}
           label={t('jobs.fields.monthlySalaryJpy')}

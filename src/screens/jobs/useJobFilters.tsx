@@ -3,6 +3,7 @@ import { fieldRules } from '../../api/fieldRules';
 import type { Schemas } from '../../api/types';
 import { useFilters, type FilterFieldsProps } from '../../components/filters/useFilters';
 import { ChoiceField } from '../../components/form/ChoiceField';
+import { MoneyField } from '../../components/form/MoneyField';
 import { PrefectureField } from '../../components/form/PrefectureField';
 import { useFormatters } from '../../hooks/useFormatters';
 import { parseAmount } from '../../lib/fieldValidation';
@@ -10,7 +11,6 @@ import { getLocalName } from '../../lib/getLocalName';
 import { useLanguage } from '../../store/hooks';
 import { useEmploymentTypeOptions } from './useEmploymentTypeOptions';
 import { StatusFilterField, toStatusParam, type StatusFilter } from './vacancy/StatusFilterField';
-import { YenField } from './vacancy/YenField';
 
 interface JobFilters {
   prefecture: Schemas['Region'] | null;
@@ -37,7 +37,8 @@ function JobFilterFields({ getField }: FilterFieldsProps<JobFilters>) {
         label={t('jobs.fields.employmentType')}
         options={[{ value: null, label: t('common.all') }, ...typeOptions]}
       />
-      <YenField
+      <MoneyField
+        currency="JPY"
         {...getField('minHourlyWageJpy')}
         label={t('jobs.minHourlyWage')}
         hint={t('jobs.minHourlyWageHint')}

@@ -4,10 +4,12 @@ import type { Schemas } from '../../api/types';
 import { useFilters, type FilterFieldsProps } from '../../components/filters/useFilters';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { CityField } from '../../components/form/CityField';
+import { MoneyField } from '../../components/form/MoneyField';
+import { useFormatters } from '../../hooks/useFormatters';
 import { parseAmount } from '../../lib/fieldValidation';
+import type { Currency } from '../../lib/formatters';
 import { getLocalName } from '../../lib/getLocalName';
 import { useLanguage } from '../../store/hooks';
-import { PriceField, useFormatPrice, type Currency } from './PriceField';
 
 interface ListingFilters {
   city: Schemas['City'] | null;
@@ -32,12 +34,12 @@ function ListingFilterFields({ getField }: FilterFieldsProps<ListingFilters>) {
         hint={t('market.filters.currencyHint')}
         options={CURRENCIES.map((value) => ({ value, label: t(`market.currencies.${value}`) }))}
       />
-      <PriceField
+      <MoneyField
         {...getField('minPrice')}
         currency={currencyField.value}
         label={t('market.filters.minPrice')}
       />
-      <PriceField
+      <MoneyField
         {...getField('maxPrice')}
         currency={currencyField.value}
         label={t('market.filters.maxPrice')}
@@ -63,14 +65,14 @@ function validatePriceRange(filters: ListingFilters) {
 export function useListingFilters() {
   const { t } = useTranslation();
   const language = useLanguage();
-  const formatPrice = useFormatPrice();
+  const { formatMoney } = useFormatters();
 
   function getLabels(filters: ListingFilters) {
     const { minPrice, maxPrice } = parsePriceRange(filters);
     const formatBound = (key: 'priceFrom' | 'priceUpTo', bound?: number) =>
       bound === undefined
         ? null
-        : t(`market.filters.${key}`, { amount: formatPrice(bound, filters.currency) });
+        : t(`market.filters.${key}`, { amount: formatMoney(bound, filters.currency) });
     return {
       city: filters.city && getLocalName(filters.city, language),
       // The currency is the unit of the range and filters nothing by itself.

@@ -5,20 +5,18 @@ import type { Schemas } from '../../api/types';
 import { AmountField } from '../../components/form/AmountField';
 import { DateField } from '../../components/form/DateField';
 import { FormBody } from '../../components/form/FormBody';
+import { MoneyField } from '../../components/form/MoneyField';
 import { PrefectureField } from '../../components/form/PrefectureField';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
 import { QueryView } from '../../components/states/QueryView';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
-import { useFormatters } from '../../hooks/useFormatters';
 import { getToday } from '../../lib/vacancy';
-import { YenField } from '../jobs/vacancy/YenField';
 import { CompanyField } from './CompanyField';
 import { useOrderForm } from './useOrderForm';
 
 function OrderForm({ order }: { order?: Schemas['Order'] }) {
   const { t } = useTranslation();
-  const { formatDong } = useFormatters();
   const form = useOrderForm(order);
   return (
     <FormBody form={form} submitLabel={t(order ? 'common.saveChanges' : 'orders.publish')}>
@@ -33,7 +31,11 @@ function OrderForm({ order }: { order?: Schemas['Order'] }) {
         label={t('orders.fields.openings')}
         suffix={t('orders.units.people')}
       />
-      <YenField {...form.getField('salaryJpy')} label={t('jobs.fields.monthlySalaryJpy')} />
+      <MoneyField
+        currency="JPY"
+        {...form.getField('salaryJpy')}
+        label={t('jobs.fields.monthlySalaryJpy')}
+      />
       <DateField
         {...form.getField('deadline')}
         label={t('orders.fields.deadline')}
@@ -53,12 +55,11 @@ function OrderForm({ order }: { order?: Schemas['Order'] }) {
         suffix={t('orders.units.months')}
         isOptional
       />
-      <AmountField
+      <MoneyField
+        currency="VND"
         {...form.getField('totalFeeVnd')}
         label={t('orders.fields.totalFeeVnd')}
         hint={t('orders.hints.totalFeeVnd')}
-        suffix="₫"
-        formatAmount={formatDong}
         isOptional
       />
     </FormBody>

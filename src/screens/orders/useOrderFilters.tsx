@@ -3,6 +3,7 @@ import { fieldRules } from '../../api/fieldRules';
 import { useListOrderFieldsQuery } from '../../api/orders';
 import type { Schemas } from '../../api/types';
 import { useFilters, type FilterFieldsProps } from '../../components/filters/useFilters';
+import { MoneyField } from '../../components/form/MoneyField';
 import { PrefectureField } from '../../components/form/PrefectureField';
 import { SelectField } from '../../components/form/SelectField';
 import { useCachedQuery } from '../../hooks/useCachedQuery';
@@ -15,7 +16,6 @@ import {
   toStatusParam,
   type StatusFilter,
 } from '../jobs/vacancy/StatusFilterField';
-import { YenField } from '../jobs/vacancy/YenField';
 
 interface OrderFilters {
   field: string | null;
@@ -46,7 +46,7 @@ function OrderFilterFields({ getField }: FilterFieldsProps<OrderFilters>) {
         options={fieldOptions}
       />
       <PrefectureField {...getField('prefecture')} label={t('jobs.vacancy.prefecture')} isFilter />
-      <YenField {...getField('minSalaryJpy')} label={t('orders.minSalary')} />
+      <MoneyField currency="JPY" {...getField('minSalaryJpy')} label={t('orders.minSalary')} />
       <StatusFilterField {...getField('status')} />
     </>
   );

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { CityField } from '../../../components/form/CityField';
 import { FormBody } from '../../../components/form/FormBody';
 import { ImageField } from '../../../components/form/ImageField';
+import { MoneyField } from '../../../components/form/MoneyField';
 import { TextField } from '../../../components/form/TextField';
 import { Screen } from '../../../components/Screen';
-import { PriceField } from '../PriceField';
 import { useListingForm, type ListingFormParams } from './useListingForm';
 
 export function ListingFormScreen({ route }: StaticScreenProps<ListingFormParams>) {
@@ -28,13 +28,13 @@ export function ListingFormScreen({ route }: StaticScreenProps<ListingFormParams
           label={t('market.fields.title')}
           placeholder={t('market.hints.title')}
         />
-        <PriceField
+        <MoneyField
           {...form.getField('priceJpy')}
           currency="JPY"
           label={t('market.fields.priceJpy')}
           hint={t('market.hints.price')}
         />
-        <PriceField
+        <MoneyField
           {...form.getField('priceVnd')}
           // Either price resolves `price_required`, which shows on the yen price.
           onChange={(priceVnd) => form.setValues({ priceVnd, priceJpy: form.values.priceJpy })}
