@@ -27,6 +27,10 @@ export const scenarios: Scenario[] = [
   },
   { name: 'video', run: openVideo },
   {
+    name: 'video-playback-failed',
+    run: chainSteps(openVideo, ({ page }) => page.locator('iframe').dispatchEvent('error')),
+  },
+  {
     name: 'video-longest',
     account: 'moderator',
     prepare: patchResponse(VIDEO_PATH, {

@@ -28,9 +28,15 @@ export function LinearGradient({
 }
 
 /** A page cannot inspect an iframe's navigations, so the sandbox blocks those that leave it. */
-export function VideoWebView({ url, onLoad }: VideoWebViewProps) {
+export function VideoWebView({ url, onLoad, onError }: VideoWebViewProps) {
+  // A browser reports no failed iframe and React does not listen for one; a scenario sends the event.
+  function listenForError(frame: HTMLIFrameElement | null) {
+    frame?.addEventListener('error', onError);
+    return () => frame?.removeEventListener('error', onError);
+  }
   return (
     <iframe
+      ref={listenForError}
       title={url}
       src={url}
       sandbox="allow-scripts allow-same-origin"
