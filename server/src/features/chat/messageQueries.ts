@@ -10,7 +10,7 @@ import {
   type SummaryRow,
 } from '../content/summaries.js';
 import { buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
-import { buildMediaIdsSql } from '../media/attachments.js';
+import { buildMediaIdSql } from '../media/attachments.js';
 import { buildSignedMediaUrl } from '../media/urls.js';
 import type { Message } from './schemas.js';
 
@@ -23,7 +23,7 @@ type MessageKey = Pick<Message, 'conversationId' | 'senderId' | 'clientId'>;
 const MESSAGES_SQL = `
   SELECT m.id, m.conversation_id AS "conversationId", m.sequence, m.sender_id AS "senderId",
     m.client_id AS "clientId", m.text, m.listing_id AS "listingId", m.created_at AS "createdAt",
-    ${buildStatusSql('m')} AS status, (${buildMediaIdsSql('m.id')})[1] AS "mediaId"
+    ${buildStatusSql('m')} AS status, ${buildMediaIdSql('m.id')} AS "mediaId"
   FROM messages m`;
 
 /** The listings that `rows` quote and that the user may open. */

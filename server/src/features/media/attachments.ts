@@ -48,10 +48,17 @@ export async function attachMedia(
   );
 }
 
-/** An SQL expression for the ids of a target's images, in order. */
+function buildAttachmentsSql(targetIdColumn: string): string {
+  return `SELECT media_id FROM media_attachments
+    WHERE media_attachments.target_id = ${targetIdColumn} ORDER BY position`;
+}
+
+/** An SQL expression for the ids of a target's images, in order. pg parses JSON faster than arrays. */
 export function buildMediaIdsSql(targetIdColumn: string): string {
-  return `ARRAY(
-    SELECT media_id FROM media_attachments
-    WHERE media_attachments.target_id = ${targetIdColumn} ORDER BY position
-  )`;
+  return `to_json(ARRAY(${buildAttachmentsSql(targetIdColumn)}))`;
+}
+
+/** An SQL expression for the id of a target's first image, or null. */
+export function buildMediaIdSql(targetIdColumn: string): string {
+  return `(${buildAttachmentsSql(targetIdColumn)} LIMIT 1)`;
 }

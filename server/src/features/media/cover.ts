@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Config } from '../../config.js';
 import type { Queryable } from '../../database/pool.js';
-import { attachMedia, buildMediaIdsSql } from './attachments.js';
+import { attachMedia, buildMediaIdSql } from './attachments.js';
 import { mediaUrlSchema } from './schemas.js';
 import { buildMediaUrl, buildThumbnailUrl } from './urls.js';
 
@@ -15,7 +15,7 @@ export type CoverRow<Resource> = Omit<Resource, keyof typeof coverFields> & {
 };
 
 export function buildCoverSql(idColumn: string): string {
-  return `(${buildMediaIdsSql(idColumn)})[1] AS "coverId"`;
+  return `${buildMediaIdSql(idColumn)} AS "coverId"`;
 }
 
 export function addCoverUrls<Row extends { coverId: string | null }>(

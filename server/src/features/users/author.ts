@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Config } from '../../config.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { idSchema } from '../../http/validation.js';
-import { buildMediaIdsSql } from '../media/attachments.js';
+import { buildMediaIdSql } from '../media/attachments.js';
 import { buildThumbnailUrl } from '../media/urls.js';
 
 export const DELETED_USER_NAME = 'Deleted user';
@@ -30,7 +30,7 @@ export function buildAuthorSql(userIdColumn: string): string {
     SELECT json_build_object(
       'id', author.id,
       'displayName', author.display_name,
-      'avatarId', CASE WHEN NOT author.hidden THEN (${buildMediaIdsSql('author.id')})[1] END,
+      'avatarId', CASE WHEN NOT author.hidden THEN ${buildMediaIdSql('author.id')} END,
       'isModerator', author.role = 'moderator',
       'isDeleted', author.deleted_at IS NOT NULL
     )

@@ -4,7 +4,7 @@ import { queryOptionalRow, queryRow, runStatement } from '../../database/query.j
 import { requireFound } from '../../http/errors.js';
 import type { Viewer } from '../../http/sessions.js';
 import { findCity } from '../cities/cityList.js';
-import { attachMedia, buildMediaIdsSql } from '../media/attachments.js';
+import { attachMedia, buildMediaIdSql } from '../media/attachments.js';
 import { buildThumbnailUrl } from '../media/urls.js';
 import type { Profile, User, UserUpdate } from './schemas.js';
 
@@ -19,7 +19,7 @@ async function getUserRow(database: Queryable, id: string): Promise<UserRow> {
     database,
     `SELECT id, email, display_name AS "displayName", needs_display_name AS "needsDisplayName",
        bio, city_id AS "cityId", country, role, discoverable, banned, hidden,
-       created_at AS "createdAt", (${buildMediaIdsSql('users.id')})[1] AS "avatarId"
+       created_at AS "createdAt", ${buildMediaIdSql('users.id')} AS "avatarId"
      FROM users WHERE id = $1 AND deleted_at IS NULL`,
     [id],
   );
