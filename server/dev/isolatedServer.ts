@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { Dependencies } from '../src/context.js';
 import { migrateDatabase } from '../src/database/migrate.js';
 import { createDependencies } from '../src/dependencies.js';
-import { listenOnPort } from '../src/server.js';
+import { listenOnPort } from '../src/http/listener.js';
 import { createTemporaryDatabase, dropDatabase } from './databases.js';
 import { startDevServer } from './devServer.js';
 import { loadDevConfig } from './environment.js';
@@ -25,8 +25,8 @@ export async function createIsolatedServer(options: IsolatedServerOptions = {}) 
 
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'hasu-media-'));
   const inbox = await startMailInbox();
-  const { httpServer, port } = await listenOnPort(0, '127.0.0.1');
-  const url = `http://127.0.0.1:${port}`;
+  const listener = await listenOnPort(0, '127.0.0.1');
+  const url = `http://127.0.0.1:${listener.port}`;
   const config = loadDevConfig({
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: url,
@@ -36,7 +36,7 @@ export async function createIsolatedServer(options: IsolatedServerOptions = {}) 
     ...options.settings,
   });
   const dependencies = { ...createDependencies(config), ...options.dependencies };
-  const server = startDevServer(httpServer, dependencies);
+  const server = startDevServer(listener, dependencies);
 
   async function stop() {
     await server.stop();

@@ -6,7 +6,7 @@ import escapeHtml from 'escape-html';
 import express from 'express';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
-import { listenOnPort } from '../src/server.js';
+import { listenOnPort } from '../src/http/listener.js';
 
 const HOST = '127.0.0.1';
 
@@ -60,11 +60,11 @@ export async function startMailInbox({ httpPort = 0, onMail }: InboxOptions = {}
   const smtpListener = smtpServer.listen(0, HOST);
   await once(smtpListener, 'listening');
 
-  const { httpServer, port } = await listenOnPort(httpPort, HOST);
+  const { httpServer, port, serveApp } = await listenOnPort(httpPort, HOST);
   const app = express()
     .get('/', (_request, response) => response.send(renderInbox(mails)))
     .get('/messages', (request, response) => response.json(listMails(request.query.to)));
-  httpServer.on('request', app);
+  serveApp(app);
 
   return {
     smtpUrl: `smtp://${HOST}:${(smtpListener.address() as AddressInfo).port}`,

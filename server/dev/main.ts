@@ -2,7 +2,8 @@ import { runCommand } from '../src/cli/runCommand.js';
 import { migrateDatabase } from '../src/database/migrate.js';
 import { createDependencies } from '../src/dependencies.js';
 import { importDictionary } from '../src/features/dictionary/importDictionary.js';
-import { listenOnPort, waitForShutdownSignal } from '../src/server.js';
+import { listenOnPort } from '../src/http/listener.js';
+import { waitForShutdownSignal } from '../src/server.js';
 import { createDatabaseIfMissing } from './databases.js';
 import { startDevServer } from './devServer.js';
 import { loadDevConfig } from './environment.js';
@@ -29,8 +30,8 @@ await runCommand(async () => {
   });
   await importDictionary(dependencies.database, { onProgress: console.log });
 
-  const { httpServer } = await listenOnPort(config.PORT);
-  const server = startDevServer(httpServer, dependencies);
+  const listener = await listenOnPort(config.PORT);
+  const server = startDevServer(listener, dependencies);
   await seedSamples(server.context);
 
   const { member, secondMember, moderator, banned } = SAMPLE_ACCOUNTS;

@@ -1,12 +1,10 @@
-import { once } from 'node:events';
-import { createServer, type Server as HttpServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import { Server as SocketServer } from 'socket.io';
 import { createApp } from './app.js';
 import { SECOND_MS } from './clock.js';
 import type { Context, Dependencies } from './context.js';
 import { features } from './features/index.js';
+import type { Listener } from './http/listener.js';
 import { startPeriodicTasks } from './periodicTasks.js';
 import { attachSocketAdapter } from './socketAdapter.js';
 
@@ -19,16 +17,9 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-/** Port 0 selects a free port; the result holds the actual one. */
-export async function listenOnPort(port: number, host?: string) {
-  const httpServer = createServer().listen(port, host);
-  await once(httpServer, 'listening');
-  return { httpServer, port: (httpServer.address() as AddressInfo).port };
-}
-
-/** Serves every feature on `httpServer`. `middleware` runs before the routes. */
+/** Serves every feature on the listener. `middleware` runs before the routes. */
 export function startServer(
-  httpServer: HttpServer,
+  { httpServer, serveApp }: Listener,
   dependencies: Dependencies,
   middleware: RequestHandler[] = [],
 ): RunningServer {
@@ -38,7 +29,7 @@ export function startServer(
   });
   const context: Context = { ...dependencies, features, socketServer };
 
-  httpServer.on('request', createApp(context, middleware));
+  serveApp(createApp(context, middleware));
   socketServer.attach(httpServer);
   const stopSocketAdapter = attachSocketAdapter(context);
   for (const feature of features) feature.registerSocketHandlers?.(context);
