@@ -1,7 +1,5 @@
-import type { Request } from 'express';
-import type { Context } from '../context.js';
 import { ApiError, ForbiddenError } from './errors.js';
-import { findViewerByToken, type Viewer } from './sessions.js';
+import type { Viewer } from './sessions.js';
 
 /**
  * - `public`: anyone; the token is not read.
@@ -29,15 +27,4 @@ export function assertAccess(
   if (access === 'moderator' && viewer.role !== 'moderator') {
     throw new ForbiddenError('The moderator role is required');
   }
-}
-
-export async function authorizeRequest(
-  { database, clock }: Context,
-  request: Request,
-  access: Exclude<Access, 'public'>,
-): Promise<Viewer | null> {
-  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-  const viewer = token ? await findViewerByToken(database, token, clock.now()) : null;
-  if (access !== 'optionalViewer') assertAccess(viewer, access);
-  return viewer;
 }

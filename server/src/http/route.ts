@@ -33,6 +33,7 @@ export interface Route<
   Body = unknown,
   Result = unknown,
 > {
+  /** A GET handler must not write: it may run for a session that turns out to have ended. */
   method: 'get' | 'post' | 'put' | 'delete';
   /** In Express syntax: `/threads/:id`. */
   path: string;

@@ -14,7 +14,7 @@ export interface Viewer {
   sessionId: string;
 }
 
-function hashToken(token: string): Buffer {
+export function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
 }
 
