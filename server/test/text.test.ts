@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { normalizeSearchText } from '../src/text/normalizeSearchText.js';
+import { buildSearchFilter } from '../src/text/searchFilter.js';
 import { createLineSchema, createTextSchema } from '../src/text/textSchema.js';
-import { buildSearchQuery, buildSearchVector } from '../src/text/textSearch.js';
+import { buildSearchVector } from '../src/text/textSearch.js';
 import { startTestServer } from './support/testServer.js';
 
 const { database } = await startTestServer();
@@ -66,11 +67,15 @@ describe('normalizeSearchText', () => {
 });
 
 describe('text search', () => {
+  /** A match has to pass both the row's condition and the index's. */
   async function isMatch(text: string, query: string) {
-    const { rows } = await database.query('SELECT $1::tsvector @@ $2::tsquery AS matches', [
-      buildSearchVector(text),
-      buildSearchQuery(query),
-    ]);
+    const values = [buildSearchVector(text)];
+    const filter = buildSearchFilter(values, [query]);
+    if (!filter) return false;
+    const { rows } = await database.query(
+      `SELECT ${filter.sql} AND ${filter.indexSql} AS matches FROM (SELECT $1::tsvector AS search_vector) post`,
+      values,
+    );
     return rows[0].matches;
   }
 

@@ -3,6 +3,11 @@ export function addParameter(values: unknown[], value: unknown): string {
   return `$${values.push(value)}`;
 }
 
+/** Joins the SQL `conditions` that are defined with AND. */
+export function joinConditions(...conditions: (string | undefined)[]): string {
+  return conditions.filter((condition) => condition !== undefined).join(' AND ') || 'true';
+}
+
 /**
  * The SQL condition for a list's optional filters, such as `{ 't.topic =': topic }`. It leaves out
  * each filter whose value is undefined, and appends the other values to `values`. A statement is
@@ -12,5 +17,5 @@ export function buildFiltersSql(values: unknown[], filters: Record<string, unkno
   const conditions = Object.entries(filters)
     .filter(([, value]) => value !== undefined)
     .map(([comparisonSql, value]) => `${comparisonSql} ${addParameter(values, value)}`);
-  return conditions.join(' AND ') || 'true';
+  return joinConditions(...conditions);
 }

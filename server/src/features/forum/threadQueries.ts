@@ -1,13 +1,17 @@
 import type { Config } from '../../config.js';
 import type { ViewerContext } from '../../context.js';
-import { buildFiltersSql } from '../../database/parameters.js';
+import { addParameter, buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
-import { buildFilteredListSql, type FilteredList } from '../../http/filteredList.js';
+import {
+  buildFilteredListSql,
+  type FilteredList,
+  type ListFilter,
+} from '../../http/filteredList/index.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
 import { buildSearchFilter } from '../../text/searchFilter.js';
-import { buildSearchQuery, buildSearchVector } from '../../text/textSearch.js';
+import { buildSearchVector } from '../../text/textSearch.js';
 import { BLOCKED_IDS_SQL, buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
 import { attachMedia, buildMediaIdsSql } from '../media/attachments.js';
 import { buildMediaUrl } from '../media/urls.js';
@@ -54,6 +58,18 @@ function toThread(config: Config, row: ThreadRow): Thread {
   };
 }
 
+function buildThreadFilter(values: unknown[], { q, topic }: ThreadQuery): ListFilter | undefined {
+  const search = buildSearchFilter(values, [q]);
+  if (!search) return undefined;
+  const facetIndex = {
+    rowFacetsSql: "ARRAY['all', topic]",
+    timeColumn: 'last_activity_at',
+    facetsSql: `${addParameter(values, [topic ?? 'all'])}::text[]`,
+    isSelective: topic !== undefined,
+  };
+  return { ...search, facetIndex };
+}
+
 export async function listThreads({ database, config, viewer }: ViewerContext, query: ThreadQuery) {
   const values: unknown[] = [viewer?.id];
   const list: FilteredList = {
@@ -62,12 +78,7 @@ export async function listThreads({ database, config, viewer }: ViewerContext, q
     columnsSql: THREAD_COLUMNS_SQL,
     keysSql: 't.id, t.last_activity_at AS "lastActivityAt"',
     scopeSql: `${buildVisibilitySql('t')} AND ${buildFiltersSql(values, { 't.topic =': query.topic })}`,
-    filters: [
-      buildSearchFilter(values, buildSearchQuery(query.q), {
-        table: 'threads',
-        timeColumn: 'last_activity_at',
-      }),
-    ],
+    filter: buildThreadFilter(values, query),
   };
   const page = await queryPage<ThreadRow>(
     database,

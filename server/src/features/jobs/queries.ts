@@ -1,27 +1,17 @@
 import type { ViewerContext } from '../../context.js';
-import { addParameter, buildFiltersSql } from '../../database/parameters.js';
+import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
-import {
-  buildFilteredListSql,
-  LARGE_SAMPLE_SIZE,
-  type FilteredList,
-} from '../../http/filteredList.js';
+import { buildFilteredListSql, type FilteredList } from '../../http/filteredList/index.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
-import { buildSearchFilter } from '../../text/searchFilter.js';
-import { buildSearchQuery, buildSearchVector } from '../../text/textSearch.js';
+import { buildSearchVector } from '../../text/textSearch.js';
 import { buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
 import { buildIsSavedSql } from '../saved/queries.js';
 import { buildAuthorSql, toAuthor, type AuthorRow } from '../users/author.js';
 import { parseContact } from './contact.js';
-import {
-  MAX_HOURLY_WAGE_JPY,
-  type Job,
-  type JobInput,
-  type JobQuery,
-  type JobSummary,
-} from './schemas.js';
+import { buildJobFilter } from './jobFilter.js';
+import { type Job, type JobInput, type JobQuery, type JobSummary } from './schemas.js';
 import { addRegion, buildVacancySql, getPrefecture, type VacancyStatus } from './vacancy.js';
 
 interface JobRow extends Omit<Job, 'region' | 'contactLink' | 'author'> {
@@ -68,28 +58,6 @@ function toJobValues(job: JobInput) {
   ];
 }
 
-/** Each kind has its own search index. */
-function buildJobSearchFilter(values: unknown[], { q, kind, prefecture }: JobQuery) {
-  const indexedVectorSql = kind && `CASE WHEN kind = '${kind}' THEN search_vector END`;
-  // The latest weeks of one prefecture hold too few jobs for a page.
-  const timeColumn = prefecture ? undefined : 'created_at';
-  return buildSearchFilter(values, buildSearchQuery(q), {
-    table: 'jobs',
-    indexedVectorSql,
-    timeColumn,
-  });
-}
-
-function buildWageFilter(values: unknown[], { minHourlyWageJpy }: JobQuery, filtersSql: string) {
-  if (minHourlyWageJpy === undefined) return undefined;
-  const sql = `j.hourly_wage_jpy >= ${addParameter(values, minHourlyWageJpy)}`;
-  // The planner expects few rows, and so reads the index, only for a range with two bounds.
-  return {
-    sql,
-    indexSql: `${sql} AND j.hourly_wage_jpy <= ${MAX_HOURLY_WAGE_JPY} AND ${filtersSql}`,
-  };
-}
-
 export async function listJobs({ database, clock, viewer }: ViewerContext, query: JobQuery) {
   const values: unknown[] = [viewer?.id, clock.now()];
   const filtersSql = `${vacancySql.buildStatusFilter(query.status)} AND ${buildFiltersSql(values, {
@@ -103,8 +71,7 @@ export async function listJobs({ database, clock, viewer }: ViewerContext, query
     columnsSql: SUMMARY_COLUMNS_SQL,
     keysSql: 'j.id, j.created_at AS "createdAt"',
     scopeSql: `${buildVisibilitySql('j')} AND ${filtersSql}`,
-    filters: [buildJobSearchFilter(values, query), buildWageFilter(values, query, filtersSql)],
-    sampleSize: query.prefecture ? LARGE_SAMPLE_SIZE : undefined,
+    filter: buildJobFilter(values, query),
   };
   const page = await queryPage<Omit<JobSummary, 'region'>>(
     database,

@@ -14,7 +14,7 @@ import {
   vacancyStatusSchema,
 } from './vacancy.js';
 
-const jobKindSchema = z.enum(['japanese', 'baito']).meta({ id: 'JobKind' });
+export const jobKindSchema = z.enum(['japanese', 'baito']).meta({ id: 'JobKind' });
 
 export const MAX_HOURLY_WAGE_JPY = 100_000;
 

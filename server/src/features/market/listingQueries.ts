@@ -4,21 +4,16 @@ import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
-import {
-  buildFilteredListSql,
-  LARGE_SAMPLE_SIZE,
-  type FilteredList,
-} from '../../http/filteredList.js';
+import { buildFilteredListSql, type FilteredList } from '../../http/filteredList/index.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
-import { buildSearchFilter } from '../../text/searchFilter.js';
-import { buildSearchQuery } from '../../text/textSearch.js';
 import { findCity } from '../cities/cityList.js';
 import { buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
 import { attachMedia, buildMediaIdsSql } from '../media/attachments.js';
 import { buildMediaUrl, buildThumbnailUrl } from '../media/urls.js';
 import { buildIsSavedSql } from '../saved/queries.js';
 import { buildAuthorSql, toAuthor, type AuthorRow } from '../users/author.js';
-import { buildPriceFilter, normalizePrices } from './prices.js';
+import { buildListingFilter } from './listingFilter.js';
+import { normalizePrices } from './prices.js';
 import type { Listing, ListingInput, ListingQuery, ListingSummary, SaleStatus } from './schemas.js';
 import { buildMarketSearchVector } from './searchVector.js';
 import { getShop } from './shopQueries.js';
@@ -36,7 +31,7 @@ type ListingValues = ListingInput & Pick<Listing, 'id' | 'sellerId'>;
 
 /** For `FROM`, with the alias `l`. Every read uses it, so that a hidden shop hides its items everywhere. */
 export const LISTINGS_SQL = `(
-  SELECT id, author_id, shop_id, kind, title, description, city_id, price_jpy, price_vnd, status,
+  SELECT ctid, id, author_id, shop_id, kind, title, description, city_id, price_jpy, price_vnd, status,
     search_vector, created_at, edited_at, hidden OR shop_hidden AS hidden
   FROM listings
 )`;
@@ -75,22 +70,13 @@ export async function listListings(context: ViewerContext, query: ListingQuery) 
     'l.shop_id =': query.shopId,
     'l.city_id =': query.cityId,
   });
-  // The latest weeks of one city or shop hold too few listings for a page.
-  const isWideSearch = Boolean(query.q) && !query.cityId && !query.shopId;
   const list: FilteredList = {
     table: LISTINGS_SQL,
     alias: 'l',
     columnsSql: SUMMARY_COLUMNS_SQL,
     keysSql: 'l.id, l.created_at AS "createdAt"',
     scopeSql: `${buildVisibilitySql('l')} AND l.status <> 'closed' AND ${filtersSql}`,
-    filters: [
-      buildSearchFilter(values, buildSearchQuery(query.q), {
-        table: 'listings',
-        timeColumn: isWideSearch ? 'created_at' : undefined,
-      }),
-      buildPriceFilter(values, query, filtersSql),
-    ],
-    sampleSize: isWideSearch ? undefined : LARGE_SAMPLE_SIZE,
+    filter: buildListingFilter(values, query, filtersSql),
   };
   const page = await queryPage<SummaryRow>(
     database,

@@ -1,11 +1,14 @@
 import { addParameter } from '../../database/parameters.js';
-import type { SelectiveFilter } from '../../http/filteredList.js';
 import { MAX_PRICE_VND, type ListingInput, type ListingQuery } from './schemas.js';
 
 type PriceQuery = Pick<ListingQuery, 'currency' | 'minPrice' | 'maxPrice'>;
 type Prices = Pick<ListingInput, 'priceJpy' | 'priceVnd'>;
 
-const PRICE_COLUMNS = { JPY: ['price_jpy', 'price_vnd'], VND: ['price_vnd', 'price_jpy'] } as const;
+const CURRENCIES = {
+  JPY: { column: 'price_jpy', bucketFunction: 'to_yen_bucket' },
+  VND: { column: 'price_vnd', bucketFunction: 'to_dong_bucket' },
+};
+const NARROW_RANGE_RATIO = 1.05;
 
 /** Sellers type 0 into the price that they do not use, which must not make the listing free. */
 export function normalizePrices({ priceJpy, priceVnd }: Prices): Prices {
@@ -13,30 +16,49 @@ export function normalizePrices({ priceJpy, priceVnd }: Prices): Prices {
   return { priceJpy: priceJpy || null, priceVnd: priceVnd || null };
 }
 
+/** A range so much narrower than a price bucket that the indexes on the prices serve it better. */
+export function isNarrowRange({ minPrice = 0, maxPrice = MAX_PRICE_VND }: PriceQuery): boolean {
+  return maxPrice < minPrice * NARROW_RANGE_RATIO;
+}
+
 /**
  * The price filter on the alias `l`; it appends its bounds to `values`. The price stated in
  * `currency` decides; without one, the converted price does. Without a rate, only 0 has a known
- * equivalent. The price indexes also serve the conditions in `filtersSql`.
+ * equivalent.
  */
 export function buildPriceFilter(
   values: unknown[],
   { currency, minPrice = 0, maxPrice }: PriceQuery,
-  filtersSql: string,
-): SelectiveFilter | undefined {
+) {
   if (minPrice === 0 && maxPrice === undefined) return undefined;
 
-  const [column, otherColumn] = PRICE_COLUMNS[currency];
+  const stated = CURRENCIES[currency];
+  const other = CURRENCIES[currency === 'JPY' ? 'VND' : 'JPY'];
   const minSql = `${addParameter(values, minPrice)}::bigint`;
   const maxSql = `${addParameter(values, maxPrice ?? MAX_PRICE_VND)}::bigint`;
-  const convertSql = `${currency === 'JPY' ? '*' : '/'} get_dong_per_yen()`;
-  // A subquery is evaluated once, not for each row.
+  const convertSql = `${currency === 'JPY' ? '*' : '/'} rate`;
   const buildBoundSql = (amountSql: string, fallbackSql: string) =>
-    `(SELECT least(coalesce(${amountSql}, ${fallbackSql}), ${MAX_PRICE_VND + 1})::bigint)`;
-  const otherMinSql = buildBoundSql(`ceil(${minSql} ${convertSql})`, minSql);
-  const otherMaxSql = buildBoundSql(`floor(${maxSql} ${convertSql})`, '0');
-  const sql = `(
-    l.${column} BETWEEN ${minSql} AND ${maxSql}
-    OR l.${column} IS NULL AND l.${otherColumn} BETWEEN ${otherMinSql} AND ${otherMaxSql}
-  )`;
-  return { sql, indexSql: `${sql} AND ${filtersSql}` };
+    `least(coalesce(${amountSql}, ${fallbackSql}), ${MAX_PRICE_VND + 1})::bigint`;
+
+  return {
+    // OFFSET 0 computes the bounds once, not for each row.
+    parametersSql: `(
+      SELECT ${buildBoundSql(`ceil(${minSql} ${convertSql})`, minSql)} AS min,
+        ${buildBoundSql(`floor(${maxSql} ${convertSql})`, '0')} AS max
+      FROM get_dong_per_yen() rate OFFSET 0
+    ) converted`,
+    sql: `(
+      l.${stated.column} BETWEEN ${minSql} AND ${maxSql}
+      OR l.${stated.column} IS NULL AND l.${other.column} BETWEEN converted.min AND converted.max
+    )`,
+    /** Each of the facets with each bucket that can hold a match. */
+    buildFacetsSql: (facetsSql: string) => `list_bucket_facets(
+      ${facetsSql},
+      least(
+        ${stated.bucketFunction}(${minSql}),
+        CASE WHEN converted.min <= converted.max THEN ${other.bucketFunction}(converted.min) END
+      ),
+      greatest(${stated.bucketFunction}(${maxSql}), ${other.bucketFunction}(converted.max))
+    )`,
+  };
 }

@@ -52,9 +52,9 @@ export const shopInputSchema = z
   })
   .meta({ id: 'ShopInput' });
 
-const listingKindSchema = z.enum(['item', 'classified']).meta({ id: 'ListingKind' });
+export const listingKindSchema = z.enum(['item', 'classified']).meta({ id: 'ListingKind' });
 
-const saleStatusSchema = z.enum(['active', 'sold']).meta({ id: 'SaleStatus' });
+export const saleStatusSchema = z.enum(['active', 'sold']).meta({ id: 'SaleStatus' });
 
 export const saleStatusInputSchema = z.object({ status: saleStatusSchema });
 

@@ -4,10 +4,9 @@ import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { ApiError, requireFound } from '../../http/errors.js';
-import { buildFilteredListSql, type FilteredList } from '../../http/filteredList.js';
+import { buildFilteredListSql, type FilteredList } from '../../http/filteredList/index.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
 import { buildSearchFilter } from '../../text/searchFilter.js';
-import { buildSearchQuery } from '../../text/textSearch.js';
 import { findCity } from '../cities/cityList.js';
 import { buildStatusSql, buildVisibilitySql } from '../content/visibility.js';
 import { detachMedia } from '../media/attachments.js';
@@ -47,7 +46,7 @@ export async function listShops({ database, config, viewer }: ViewerContext, que
     columnsSql: SUMMARY_COLUMNS_SQL,
     keysSql: 's.id, s.created_at AS "createdAt"',
     scopeSql: `${buildVisibilitySql('s')} AND NOT s.closed AND ${filtersSql}`,
-    filters: [buildSearchFilter(values, buildSearchQuery(query.q), { table: 'shops' })],
+    filter: buildSearchFilter(values, [query.q]),
   };
   const page = await queryPage<SummaryRow>(
     database,

@@ -3,10 +3,10 @@ import { addParameter, buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow, queryRows, runStatement } from '../../database/query.js';
 import { requireFound, ValidationError } from '../../http/errors.js';
-import { buildFilteredListSql, type FilteredList } from '../../http/filteredList.js';
+import { buildFilteredListSql, type FilteredList } from '../../http/filteredList/index.js';
 import { mapPage, queryPage } from '../../http/pagination.js';
 import { buildSearchFilter } from '../../text/searchFilter.js';
-import { buildSearchQuery, buildSearchVector } from '../../text/textSearch.js';
+import { buildSearchVector } from '../../text/textSearch.js';
 import type { ContentType } from '../content/contentType.js';
 import { addRegion, buildVacancySql, getPrefecture, type VacancyStatus } from '../jobs/vacancy.js';
 import type { EditorialValues } from '../moderation/editorialRoutes.js';
@@ -87,7 +87,7 @@ export async function listOrders({ database, clock, viewer }: ViewerContext, que
     columnsSql: ORDER_COLUMNS_SQL,
     keysSql: 'o.id, o.deadline',
     scopeSql: buildScopeSql(values, query),
-    filters: [buildSearchFilter(values, buildSearchQuery(query.q), { table: 'labour_orders' })],
+    filter: buildSearchFilter(values, [query.q]),
   };
   const page = await queryPage<OrderRow>(
     database,

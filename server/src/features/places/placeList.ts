@@ -1,10 +1,10 @@
 import { addParameter, buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
-import { buildFilteredListSql, type FilteredList } from '../../http/filteredList.js';
+import { buildFilteredListSql, type FilteredList } from '../../http/filteredList/index.js';
 import { mapPage, queryPage, type Page, type PageOrder } from '../../http/pagination.js';
 import { buildSearchFilter } from '../../text/searchFilter.js';
 import { PLACE_COLUMNS_SQL } from './placeQueries.js';
-import { buildPlaceSearchQuery } from './placeSearch.js';
+import { listPlaceSpellings } from './placeSearch.js';
 import type { PlaceQuery, PlaceSummary } from './schemas.js';
 
 const KANJI = /\p{sc=Han}/u;
@@ -40,7 +40,7 @@ function buildPlaceList(values: unknown[], query: PlaceQuery) {
       'p.country =': query.country,
       'p.category =': query.category,
     }),
-    filters: [buildSearchFilter(values, buildPlaceSearchQuery(query.q), { table: 'places' })],
+    filter: buildSearchFilter(values, listPlaceSpellings(query.q)),
   };
 }
 

@@ -1,6 +1,6 @@
 import { toRomaji } from 'wanakana';
 import { normalizeSearchText } from '../../text/normalizeSearchText.js';
-import { buildSearchQuery, buildSearchVector } from '../../text/textSearch.js';
+import { buildSearchVector } from '../../text/textSearch.js';
 import { listCitiesWithin } from './nearbyCities.js';
 import type { PlaceInput } from './schemas.js';
 
@@ -36,9 +36,8 @@ export function buildPlaceSearchVector(place: PlaceInput): string {
   return buildSearchVector(name, reading, address, licenceNumber, ...romanizations, ...extraTerms);
 }
 
-/** Also tries Latin words joined, since a reading has no spaces: `shin osaka` finds 新大阪. */
-export function buildPlaceSearchQuery(query = ''): string | null {
+/** A query, and its Latin words joined, since a reading has no spaces: `shin osaka` finds 新大阪. */
+export function listPlaceSpellings(query = ''): string[] {
   const text = normalizeSearchText(query);
-  if (!LATIN_WORDS.test(text)) return buildSearchQuery(query);
-  return `(${buildSearchQuery(text)}) | (${buildSearchQuery(text.replace(/[ '-]/g, ''))})`;
+  return LATIN_WORDS.test(text) ? [text, text.replace(/[ '-]/g, '')] : [query];
 }

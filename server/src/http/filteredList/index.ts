@@ -1,0 +1,31 @@
+/**
+ * A list filtered by words or by a range of amounts. The fastest plan depends on how many rows
+ * match, which the planner cannot tell. So the statement samples the list's first rows, and then
+ * scans the list in order or reads the filter's index.
+ */
+import type { PageOrder } from '../pagination.js';
+import type { FilteredList, ListFilter } from './types.js';
+import { buildWholeIndexPlanSql } from './wholeIndexPlan.js';
+import { buildWindowPlanSql } from './windowPlan.js';
+
+export type { FilteredList, ListFilter };
+
+/** The facet that `combine_facets` gives for those of `filterValues` that are defined. */
+export function formatFacet(...filterValues: (string | undefined)[]): string {
+  return filterValues.filter((value) => value !== undefined).join('/');
+}
+
+/** The `sql` for `queryPage`. */
+export function buildFilteredListSql(list: FilteredList, order: PageOrder): string {
+  const { table, alias, columnsSql, scopeSql, filter } = list;
+  const selectSql = `SELECT ${columnsSql} FROM ${table} ${alias}`;
+  if (!filter) return `${selectSql} WHERE ${scopeSql}`;
+
+  const planSql = filter.facetIndex
+    ? buildWindowPlanSql(list, order, filter, filter.facetIndex)
+    : buildWholeIndexPlanSql(list, order, filter);
+  const pageSql = filter.parametersSql
+    ? `SELECT (${planSql}) FROM ${filter.parametersSql}`
+    : planSql;
+  return `${selectSql} WHERE ${alias}.ctid = ANY ((${pageSql})::tid[])`;
+}

@@ -1,0 +1,46 @@
+/** The parts of both plans. A page is an array of ctids, which need no index to be read again. */
+import type { PageOrder } from '../pagination.js';
+import type { FilteredList, ListFilter } from './types.js';
+
+/** With this many matches in the sample, a scan in the list's order is expected to fill the page. */
+export const MIN_SAMPLE_MATCH_COUNT = 3;
+/** Matches can be frequent in the sample and absent after it. */
+export const MAX_SCANNED_ROW_COUNT = 1500;
+
+/** The list's first `rowCount` rows, whether or not they match, with `columnsSql`. */
+export function buildFirstRowsSql(
+  { table, alias, keysSql, scopeSql }: FilteredList,
+  order: PageOrder,
+  columnsSql: string,
+  rowCount: number,
+): string {
+  // With a limit that it cannot read, the planner takes the index that returns a first row soonest.
+  return order.buildRowsSql(
+    `SELECT ${keysSql}, ${columnsSql} FROM ${table} ${alias} WHERE ${scopeSql}`,
+    `(SELECT ${rowCount})`,
+  );
+}
+
+/** The page, or its start, from a scan in the list's order. */
+export function buildScannedPageSql(list: FilteredList, order: PageOrder, { sql }: ListFilter) {
+  const rowsSql = buildFirstRowsSql(
+    list,
+    order,
+    `ctid, (${sql}) AS is_match`,
+    MAX_SCANNED_ROW_COUNT,
+  );
+  return `ARRAY(SELECT ctid FROM (${rowsSql}) scanned WHERE is_match LIMIT ${order.rowCountSql})`;
+}
+
+/** The page among the rows that the filter's index returns. */
+export function buildIndexedPageSql(
+  { table, alias, keysSql, scopeSql }: FilteredList,
+  order: PageOrder,
+  { sql, indexSql }: ListFilter,
+): string {
+  // OFFSET 0 keeps the planner from replacing the filter's index with one in the list's order.
+  const matchesSql = order.buildRowsSql(`SELECT ${keysSql}, row_ctid
+    FROM (SELECT ctid AS row_ctid, * FROM ${table} ${alias} WHERE ${indexSql} OFFSET 0) ${alias}
+    WHERE ${scopeSql} AND ${sql}`);
+  return `ARRAY(SELECT row_ctid FROM (${matchesSql}) matches)`;
+}
