@@ -37,6 +37,7 @@ export function createPool(connectionString: string, logger: Logger): Database {
     connectionTimeoutMillis: 10 * SECOND_MS,
     // A new connection has to plan every statement again.
     idleTimeoutMillis: 10 * MINUTE_MS,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits the hook, although its type returns void
     onConnect: (client) => client.query(SESSION_SETTINGS_SQL),
   });
   // Without listeners, a dropped connection ends the process. The pool replaces the connection.
