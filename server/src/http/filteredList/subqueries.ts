@@ -38,9 +38,8 @@ export function buildIndexedPageSql(
   order: PageOrder,
   { sql, indexSql }: ListFilter,
 ): string {
-  // OFFSET 0 keeps the planner from replacing the filter's index with one in the list's order.
-  const matchesSql = order.buildRowsSql(`SELECT ${keysSql}, row_ctid
-    FROM (SELECT ctid AS row_ctid, * FROM ${table} ${alias} WHERE ${indexSql} OFFSET 0) ${alias}
-    WHERE ${scopeSql} AND ${sql}`);
-  return `ARRAY(SELECT row_ctid FROM (${matchesSql}) matches)`;
+  // OFFSET 0 and IS TRUE keep the planner from using an index for the order or the other conditions.
+  const matchesSql = order.buildRowsSql(`SELECT ${keysSql}, ctid FROM ${table} ${alias}
+    WHERE ${indexSql} AND (${scopeSql} AND ${sql}) IS TRUE OFFSET 0`);
+  return `ARRAY(SELECT ctid FROM (${matchesSql}) matches)`;
 }
