@@ -16,8 +16,8 @@ export function mountRoute(app: Express, route: Route, context: Context): void {
   const bodyParser = route.bodyParser ?? createJsonParser();
   const writeLimit = getWriteLimit(context.config);
   const rateLimit = route.rateLimit ?? (route.method === 'get' ? undefined : writeLimit);
-  // A rate limit is a write, so only a route without one may start before its session is verified.
-  const runWithViewer = rateLimit ? runAfterSessionLookup : runDuringSessionLookup;
+  const isReadOnly = route.method === 'get' && !rateLimit;
+  const runWithViewer = isReadOnly ? runDuringSessionLookup : runAfterSessionLookup;
 
   // Helmet's other headers protect what a browser renders, which excludes JSON.
   const documentHeaders = route.responseType ? [helmet()] : [];
