@@ -3,6 +3,9 @@
 -- computing a row's keys anywhere but in the index. A function that an index calls, and that calls
 -- another, keeps the search_path, since a restore and ANALYZE run without one.
 
+-- A write that starts during an index build would deadlock with the DROP INDEX after it.
+LOCK TABLE threads, places, jobs, labour_orders, shops, listings;
+
 -- 'xem' gives xem, x*, xe* and xem*, each after `partition_name` and a space. A list that is read one
 -- partition at a time, such as one kind of job, then skips the words of the other partitions.
 CREATE FUNCTION to_word_keys(vector tsvector, partition_name text) RETURNS text[]
@@ -157,7 +160,6 @@ ALTER TABLE listings SET (toast_tuple_target = 8160);
 ALTER TABLE jobs SET (toast_tuple_target = 8160);
 ALTER TABLE threads SET (toast_tuple_target = 8160);
 
--- These block reads until the commit, so they come after the builds.
 DROP INDEX listings_search_idx, threads_search_idx, places_search_vector_idx,
   labour_orders_search_vector_idx, shops_search_vector_idx,
   jobs_search_idx, jobs_japanese_search_idx, jobs_baito_search_idx,
