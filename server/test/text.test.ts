@@ -70,7 +70,7 @@ describe('text search', () => {
   /** A match has to pass both the row's condition and the index's. */
   async function isMatch(text: string, query: string) {
     const values = [buildSearchVector(text)];
-    const filter = buildSearchFilter(values, [query]);
+    const filter = buildSearchFilter(values, query);
     if (!filter) return false;
     const { rows } = await database.query(
       `SELECT ${filter.sql} AND ${filter.indexSql} AS matches FROM (SELECT $1::tsvector AS search_vector) post`,

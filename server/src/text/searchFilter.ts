@@ -1,15 +1,13 @@
 import { addParameter } from '../database/parameters.js';
-import type { ListFilter } from '../http/filteredList/index.js';
 import { buildSearchQuery } from './textSearch.js';
 
-/** The partitions of a search index that a list reads. */
-export interface SearchPartitions {
-  /** The second argument of `to_word_keys` in the index. */
+/** A part of a search index. `nameSql` is the second argument of `to_word_keys` in the index. */
+interface Partition {
   nameSql: string;
-  names: string[];
+  name: string;
 }
 
-const SINGLE_PARTITION: SearchPartitions = { nameSql: "''", names: [''] };
+const SOLE_PARTITION: Partition = { nameSql: "''", name: '' };
 
 /** The keys of `to_word_keys` that every match of `searchQuery` in the partition has. */
 function listWordKeys(searchQuery: string, partitionName: string): string[] {
@@ -21,25 +19,27 @@ function listWordKeys(searchQuery: string, partitionName: string): string[] {
 }
 
 /**
- * Matches `search_vector` against any of the user's `texts`, and appends its parameters to `values`.
- * Returns undefined if all `texts` are blank.
+ * The conditions that match `search_vector` against any of the user's `texts`; they append their
+ * parameters to `values`. Returns undefined if all `texts` are blank.
  */
-export function buildSearchFilter(
-  values: unknown[],
-  texts: (string | undefined)[],
-  { nameSql, names } = SINGLE_PARTITION,
-): ListFilter | undefined {
+export function buildSearchConditions(values: unknown[], ...texts: (string | undefined)[]) {
   const searchQueries = texts.map(buildSearchQuery).filter((searchQuery) => searchQuery !== null);
   if (searchQueries.length === 0) return undefined;
 
-  const conditions = searchQueries.map(
-    (searchQuery) => `search_vector @@ ${addParameter(values, searchQuery)}::tsquery`,
-  );
-  const indexConditions = searchQueries
-    .flatMap((searchQuery) => names.map((name) => listWordKeys(searchQuery, name)))
-    .map(
-      (keys) =>
-        `to_word_keys(search_vector, ${nameSql}) COLLATE "C" @> ${addParameter(values, keys)}`,
-    );
-  return { sql: `(${conditions.join(' OR ')})`, indexSql: `(${indexConditions.join(' OR ')})` };
+  const buildAnySql = (buildConditionSql: (searchQuery: string) => string) =>
+    `(${searchQueries.map(buildConditionSql).join(' OR ')})`;
+  return {
+    sql: buildAnySql((query) => `search_vector @@ ${addParameter(values, query)}::tsquery`),
+    buildIndexSql: ({ nameSql, name } = SOLE_PARTITION) =>
+      buildAnySql((query) => {
+        const keysSql = addParameter(values, listWordKeys(query, name));
+        return `to_word_keys(search_vector, ${nameSql}) COLLATE "C" @> ${keysSql}`;
+      }),
+  };
+}
+
+/** The filter of a list whose index holds only word keys, in one partition. */
+export function buildSearchFilter(values: unknown[], ...texts: (string | undefined)[]) {
+  const search = buildSearchConditions(values, ...texts);
+  return search && { sql: search.sql, indexSql: search.buildIndexSql() };
 }

@@ -59,15 +59,17 @@ function toThread(config: Config, row: ThreadRow): Thread {
 }
 
 function buildThreadFilter(values: unknown[], { q, topic }: ThreadQuery): ListFilter | undefined {
-  const search = buildSearchFilter(values, [q]);
+  const search = buildSearchFilter(values, q);
   if (!search) return undefined;
-  const facetIndex = {
-    rowFacetsSql: "ARRAY['all', topic]",
+  return {
+    sql: search.sql,
     timeColumn: 'last_activity_at',
-    facetsSql: `${addParameter(values, [topic ?? 'all'])}::text[]`,
-    isSelective: topic !== undefined,
+    rowFacetsSql: "ARRAY['all', topic]",
+    partitions: [
+      { wordsSql: search.indexSql, facetsSql: `ARRAY[${addParameter(values, topic ?? 'all')}]` },
+    ],
+    areFacetsSelective: topic !== undefined,
   };
-  return { ...search, facetIndex };
 }
 
 export async function listThreads({ database, config, viewer }: ViewerContext, query: ThreadQuery) {

@@ -1,6 +1,6 @@
 import { addParameter, joinConditions } from '../../database/parameters.js';
 import { formatFacet, type ListFilter } from '../../http/filteredList/index.js';
-import { buildSearchFilter } from '../../text/searchFilter.js';
+import { buildSearchConditions } from '../../text/searchFilter.js';
 import { jobKindSchema, MAX_HOURLY_WAGE_JPY, type JobQuery } from './schemas.js';
 
 function buildWageFilter(values: unknown[], { minHourlyWageJpy }: JobQuery) {
@@ -15,22 +15,23 @@ function buildWageFilter(values: unknown[], { minHourlyWageJpy }: JobQuery) {
 
 /** The query's words and minimum wage, on the alias `j`. */
 export function buildJobFilter(values: unknown[], query: JobQuery): ListFilter | undefined {
-  const { kind, prefecture, employmentType } = query;
-  const kinds = kind ? [kind] : jobKindSchema.options;
-  const search = buildSearchFilter(values, [query.q], { nameSql: 'kind', names: kinds });
+  const search = buildSearchConditions(values, query.q);
   const wage = buildWageFilter(values, query);
   if (!search && !wage) return undefined;
 
-  const facets = kinds.map((eachKind) => formatFacet(eachKind, prefecture, employmentType));
-  const facetsSql = `${addParameter(values, facets)}::text[]`;
+  const { prefecture, employmentType } = query;
+  const partitions = (query.kind ? [query.kind] : jobKindSchema.options).map((kind) => {
+    const facetsSql = `ARRAY[${addParameter(values, formatFacet(kind, prefecture, employmentType))}]`;
+    return {
+      wordsSql: search?.buildIndexSql({ nameSql: 'kind', name: kind }),
+      facetsSql: wage?.buildFacetsSql(facetsSql) ?? facetsSql,
+    };
+  });
   return {
     sql: joinConditions(search?.sql, wage?.sql),
-    indexSql: search?.indexSql ?? 'true',
-    facetIndex: {
-      rowFacetsSql: 'to_job_facets(kind, prefecture, employment_type, hourly_wage_jpy)',
-      timeColumn: 'created_at',
-      facetsSql: wage?.buildFacetsSql(facetsSql) ?? facetsSql,
-      isSelective: Boolean(prefecture ?? employmentType ?? wage),
-    },
+    timeColumn: 'created_at',
+    rowFacetsSql: 'to_job_facets(kind, prefecture, employment_type, hourly_wage_jpy)',
+    partitions,
+    areFacetsSelective: Boolean(prefecture ?? employmentType ?? wage),
   };
 }

@@ -1,8 +1,10 @@
 import { addParameter, joinConditions } from '../../database/parameters.js';
 import { formatFacet, type ListFilter } from '../../http/filteredList/index.js';
-import { buildSearchFilter } from '../../text/searchFilter.js';
+import { buildSearchConditions } from '../../text/searchFilter.js';
 import { buildPriceFilter, isNarrowRange } from './prices.js';
 import { listingKindSchema, saleStatusSchema, type ListingQuery } from './schemas.js';
+
+const PARTITION_NAME_SQL = "kind || '/' || status";
 
 function listPartitionNames({ kind, status }: ListingQuery): string[] {
   const kinds = kind ? [kind] : listingKindSchema.options;
@@ -18,30 +20,34 @@ export function buildListingFilter(
   query: ListingQuery,
   filtersSql: string,
 ): ListFilter | undefined {
-  const names = listPartitionNames(query);
-  const search = buildSearchFilter(values, [query.q], { nameSql: "kind || '/' || status", names });
+  const search = buildSearchConditions(values, query.q);
   const price = buildPriceFilter(values, query);
   if (!search && !price) return undefined;
 
-  const filter = {
-    sql: joinConditions(search?.sql, price?.sql),
-    parametersSql: price?.parametersSql,
-  };
-  if (!search && isNarrowRange(query)) {
-    return { ...filter, indexSql: joinConditions(filter.sql, filtersSql) };
+  const sql = joinConditions(search?.sql, price?.sql);
+  const parametersSql = price?.parametersSql;
+  const names = listPartitionNames(query);
+  const buildWordsSql = (name: string) =>
+    search?.buildIndexSql({ nameSql: PARTITION_NAME_SQL, name });
+  if (price && isNarrowRange(query)) {
+    const otherIndexSql = search ? `(${names.map(buildWordsSql).join(' OR ')})` : filtersSql;
+    return { sql, parametersSql, indexSql: joinConditions(price.sql, otherIndexSql) };
   }
 
   const locationId = query.shopId ?? query.cityId;
-  const facets = names.map((name) => formatFacet(name, locationId));
-  const facetsSql = `${addParameter(values, facets)}::text[]`;
-  return {
-    ...filter,
-    indexSql: search?.indexSql ?? 'true',
-    facetIndex: {
-      rowFacetsSql: 'to_listing_facets(kind, status, shop_id, city_id, price_jpy, price_vnd)',
-      timeColumn: 'created_at',
+  const partitions = names.map((name) => {
+    const facetsSql = `ARRAY[${addParameter(values, formatFacet(name, locationId))}]`;
+    return {
+      wordsSql: buildWordsSql(name),
       facetsSql: price?.buildFacetsSql(facetsSql) ?? facetsSql,
-      isSelective: Boolean(locationId ?? price),
-    },
+    };
+  });
+  return {
+    sql,
+    parametersSql,
+    timeColumn: 'created_at',
+    rowFacetsSql: 'to_listing_facets(kind, status, shop_id, city_id, price_jpy, price_vnd)',
+    partitions,
+    areFacetsSelective: Boolean(locationId ?? price),
   };
 }

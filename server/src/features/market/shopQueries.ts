@@ -46,7 +46,7 @@ export async function listShops({ database, config, viewer }: ViewerContext, que
     columnsSql: SUMMARY_COLUMNS_SQL,
     keysSql: 's.id, s.created_at AS "createdAt"',
     scopeSql: `${buildVisibilitySql('s')} AND NOT s.closed AND ${filtersSql}`,
-    filter: buildSearchFilter(values, [query.q]),
+    filter: buildSearchFilter(values, query.q),
   };
   const page = await queryPage<SummaryRow>(
     database,

@@ -87,7 +87,7 @@ export async function listOrders({ database, clock, viewer }: ViewerContext, que
     columnsSql: ORDER_COLUMNS_SQL,
     keysSql: 'o.id, o.deadline',
     scopeSql: buildScopeSql(values, query),
-    filter: buildSearchFilter(values, [query.q]),
+    filter: buildSearchFilter(values, query.q),
   };
   const page = await queryPage<OrderRow>(
     database,

@@ -40,7 +40,7 @@ function buildPlaceList(values: unknown[], query: PlaceQuery) {
       'p.country =': query.country,
       'p.category =': query.category,
     }),
-    filter: buildSearchFilter(values, listPlaceSpellings(query.q)),
+    filter: buildSearchFilter(values, ...listPlaceSpellings(query.q)),
   };
 }
 

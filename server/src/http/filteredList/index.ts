@@ -21,9 +21,10 @@ export function buildFilteredListSql(list: FilteredList, order: PageOrder): stri
   const selectSql = `SELECT ${columnsSql} FROM ${table} ${alias}`;
   if (!filter) return `${selectSql} WHERE ${scopeSql}`;
 
-  const planSql = filter.facetIndex
-    ? buildWindowPlanSql(list, order, filter, filter.facetIndex)
-    : buildWholeIndexPlanSql(list, order, filter);
+  const planSql =
+    'partitions' in filter
+      ? buildWindowPlanSql(list, order, filter)
+      : buildWholeIndexPlanSql(list, order, filter);
   const pageSql = filter.parametersSql
     ? `SELECT (${planSql}) FROM ${filter.parametersSql}`
     : planSql;

@@ -1,6 +1,6 @@
 /** The parts of both plans. A page is an array of ctids, which need no index to be read again. */
 import type { PageOrder } from '../pagination.js';
-import type { FilteredList, ListFilter } from './types.js';
+import type { FilteredList, ListFilter, WholeIndexFilter } from './types.js';
 
 /** With this many matches in the sample, a scan in the list's order is expected to fill the page. */
 export const MIN_SAMPLE_MATCH_COUNT = 3;
@@ -36,7 +36,7 @@ export function buildScannedPageSql(list: FilteredList, order: PageOrder, { sql 
 export function buildIndexedPageSql(
   { table, alias, keysSql, scopeSql }: FilteredList,
   order: PageOrder,
-  { sql, indexSql }: ListFilter,
+  { sql, indexSql }: WholeIndexFilter,
 ): string {
   // OFFSET 0 and IS TRUE keep the planner from using an index for the order or the other conditions.
   const matchesSql = order.buildRowsSql(`SELECT ${keysSql}, ctid FROM ${table} ${alias}

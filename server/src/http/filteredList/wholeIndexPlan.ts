@@ -6,7 +6,7 @@ import {
   MAX_SCANNED_ROW_COUNT,
   MIN_SAMPLE_MATCH_COUNT,
 } from './subqueries.js';
-import type { FilteredList, ListFilter } from './types.js';
+import type { FilteredList, WholeIndexFilter } from './types.js';
 
 const DEFAULT_SAMPLE_SIZE = 120;
 
@@ -14,7 +14,11 @@ const DEFAULT_SAMPLE_SIZE = 120;
  * A SELECT of the page: from a scan if the matches are frequent, or else from all matches in the
  * index. PostgreSQL reads `sample` and `scan` only as far as a condition needs them.
  */
-export function buildWholeIndexPlanSql(list: FilteredList, order: PageOrder, filter: ListFilter) {
+export function buildWholeIndexPlanSql(
+  list: FilteredList,
+  order: PageOrder,
+  filter: WholeIndexFilter,
+) {
   const { sampleSize = DEFAULT_SAMPLE_SIZE } = list;
   const sampleSql = buildFirstRowsSql(list, order, `(${filter.sql}) AS is_match`, sampleSize);
   const scannedRowsSql = buildFirstRowsSql(list, order, 'true', MAX_SCANNED_ROW_COUNT);

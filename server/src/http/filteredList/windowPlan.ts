@@ -1,3 +1,4 @@
+import { joinConditions } from '../../database/parameters.js';
 import type { PageOrder } from '../pagination.js';
 import {
   buildFirstRowsSql,
@@ -5,7 +6,7 @@ import {
   buildScannedPageSql,
   MIN_SAMPLE_MATCH_COUNT,
 } from './subqueries.js';
-import type { FilteredList, ListFilter, FacetIndex } from './types.js';
+import type { FilteredList, WindowFilter } from './types.js';
 
 const SAMPLE_SIZE = 32;
 /** A window is sized for this many pages of matches, at the previous attempt's rate. */
@@ -18,13 +19,8 @@ const MIN_SAMPLE_HOURS = 0.1;
 const MAX_WINDOW_HOURS = 3000;
 
 /** The first attempt: the sample's matches or, if those are frequent, a scan's. */
-function buildFirstAttemptSql(
-  list: FilteredList,
-  order: PageOrder,
-  filter: ListFilter,
-  timeColumn: string,
-): string {
-  const columnsSql = `ctid, (${filter.sql}) AS is_match, ${timeColumn} AS time`;
+function buildFirstAttemptSql(list: FilteredList, order: PageOrder, filter: WindowFilter): string {
+  const columnsSql = `ctid, (${filter.sql}) AS is_match, ${filter.timeColumn} AS time`;
   return `SELECT max(time) AS end_time,
       greatest(date_part('epoch', max(time) - min(time)) / 3600, ${MIN_SAMPLE_HOURS}) AS hours,
       count(*) < ${SAMPLE_SIZE} AS is_exhaustive,
@@ -43,25 +39,31 @@ function buildFirstAttemptSql(
 export function buildWindowPlanSql(
   list: FilteredList,
   order: PageOrder,
-  filter: ListFilter,
-  { rowFacetsSql, timeColumn, facetsSql, isSelective }: FacetIndex,
+  filter: WindowFilter,
 ): string {
-  const buildPageSql = (conditionSql: string) =>
-    buildIndexedPageSql(list, order, {
-      ...filter,
-      indexSql: `${filter.indexSql} AND ${conditionSql}`,
-    });
+  const { sql, timeColumn, rowFacetsSql, partitions, areFacetsSelective } = filter;
+  function buildPageSql(buildFacetConditionSql: (facetsSql: string) => string | undefined) {
+    const indexConditions = partitions.map(({ wordsSql, facetsSql }) =>
+      joinConditions(wordsSql, buildFacetConditionSql(facetsSql)),
+    );
+    return buildIndexedPageSql(list, order, { sql, indexSql: `(${indexConditions.join(' OR ')})` });
+  }
+
   const nextHoursSql = `hours * ${WINDOW_PAGE_COUNT} * ${order.rowCountSql} / (cardinality(ctids) + ${PSEUDOCOUNT})`;
-  const isInWindowSql = `to_period_keys(${rowFacetsSql}, ${timeColumn})
-    && list_window_keys(${facetsSql}, end_time, ${nextHoursSql})`;
-  const hasFacetSql = isSelective ? `${rowFacetsSql} COLLATE "C" && ${facetsSql}` : 'true';
+  const windowPageSql = buildPageSql(
+    (facetsSql) => `to_period_keys(${rowFacetsSql}, ${timeColumn})
+      && list_window_keys(${facetsSql}, end_time, ${nextHoursSql})`,
+  );
+  const wholeIndexPageSql = buildPageSql((facetsSql) =>
+    areFacetsSelective ? `${rowFacetsSql} COLLATE "C" && ${facetsSql}` : undefined,
+  );
   const isFinalSql = `(is_exhaustive OR cardinality(ctids) = ${order.rowCountSql})`;
 
   return `WITH RECURSIVE attempts AS (
-      ${buildFirstAttemptSql(list, order, filter, timeColumn)}
+      ${buildFirstAttemptSql(list, order, filter)}
       UNION ALL
-      SELECT end_time, ${nextHoursSql}, false, ${buildPageSql(isInWindowSql)}
+      SELECT end_time, ${nextHoursSql}, false, ${windowPageSql}
       FROM attempts WHERE NOT ${isFinalSql} AND ${nextHoursSql} < ${MAX_WINDOW_HOURS}
     )
-    SELECT coalesce((SELECT ctids FROM attempts WHERE ${isFinalSql}), ${buildPageSql(hasFacetSql)})`;
+    SELECT coalesce((SELECT ctids FROM attempts WHERE ${isFinalSql}), ${wholeIndexPageSql})`;
 }
