@@ -82,7 +82,7 @@ export function buildOpenApiJson(routes: Route[]): string {
   }
   const document = {
     openapi: '3.1.0',
-    info: { title: 'Hasu API', version: '1.1.0' },
+    info: { title: 'Hasu API', version: '1.2.0' },
     paths,
     components: { securitySchemes: { bearerAuth: { type: 'http', scheme: 'bearer' } }, schemas },
   };
