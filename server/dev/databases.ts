@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 
-function replaceDatabaseName(databaseUrl: string, name: string): string {
+export function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
   url.pathname = name;
   return url.href;

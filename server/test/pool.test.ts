@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
+import { replaceDatabaseName } from '../dev/databases.js';
 import { loadDevConfig } from '../dev/environment.js';
 import { createPool } from '../src/database/pool.js';
 import { createLogger } from '../src/logger.js';
 
-const url = new URL(loadDevConfig().DATABASE_URL);
-url.pathname = 'postgres';
+const url = new URL(replaceDatabaseName(loadDevConfig().DATABASE_URL, 'postgres'));
 url.searchParams.set('options', '-c timezone=Asia/Tokyo -c datestyle=German');
 const database = createPool(url.href, createLogger('silent'));
 afterAll(() => database.end());

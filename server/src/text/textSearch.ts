@@ -1,7 +1,7 @@
 /**
  * Full-text search that does not depend on the database's locale. Text is tokenised here, and
  * PostgreSQL only matches the tokens: store `buildSearchVector(...)` in a `tsvector` column with a
- * GIN index, and filter with `buildSearchQuery` and `buildSearchFilter`.
+ * GIN index on its `to_word_keys`, and filter with `buildSearchFilter`.
  *
  * Japanese has no spaces, so it is indexed as overlapping character pairs and matches anywhere.
  * Other text matches by whole words, in any order, and by a prefix of the query's last word.

@@ -64,4 +64,9 @@ describe('a prefix that the index answers', () => {
     const expectedIds = await setOldestWords(['tien', 'tieng', 'tien2']);
     expect(await listAllIds(guest, '/listings', { q: 'tien' })).toEqual(expectedIds);
   });
+
+  test('finds more than a page of distinct words', async () => {
+    const expectedIds = await setOldestWords([...Array(30).keys()].map((index) => `mã${index}`));
+    expect(await listAllIds(guest, '/listings', { q: 'ma' })).toEqual(expectedIds);
+  });
 });

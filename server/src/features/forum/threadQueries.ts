@@ -1,10 +1,11 @@
 import type { Config } from '../../config.js';
 import type { ViewerContext } from '../../context.js';
-import { addParameter, buildFiltersSql } from '../../database/parameters.js';
+import { buildFiltersSql } from '../../database/parameters.js';
 import type { Queryable } from '../../database/pool.js';
 import { queryOptionalRow, runStatement } from '../../database/query.js';
 import { requireFound } from '../../http/errors.js';
 import {
+  buildFacetsSql,
   buildFilteredListSql,
   type FilteredList,
   type ListFilter,
@@ -66,7 +67,7 @@ function buildThreadFilter(values: unknown[], { q, topic }: ThreadQuery): ListFi
     timeColumn: 'last_activity_at',
     rowFacetsSql: "ARRAY['all', topic]",
     partitions: [
-      { wordsSql: search.indexSql, facetsSql: `ARRAY[${addParameter(values, topic ?? 'all')}]` },
+      { wordsSql: search.indexSql, facetsSql: buildFacetsSql(values, [topic ?? 'all']) },
     ],
     areFacetsSelective: topic !== undefined,
   };

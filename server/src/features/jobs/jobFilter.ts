@@ -1,5 +1,5 @@
 import { addParameter, joinConditions } from '../../database/parameters.js';
-import { formatFacet, type ListFilter } from '../../http/filteredList/index.js';
+import { buildFacetsSql, type ListFilter } from '../../http/filteredList/index.js';
 import { buildSearchConditions } from '../../text/searchFilter.js';
 import { jobKindSchema, MAX_HOURLY_WAGE_JPY, type JobQuery } from './schemas.js';
 
@@ -8,8 +8,10 @@ function buildWageFilter(values: unknown[], { minHourlyWageJpy }: JobQuery) {
   const minSql = addParameter(values, minHourlyWageJpy);
   return {
     sql: `j.hourly_wage_jpy >= ${minSql}`,
-    buildFacetsSql: (facetsSql: string) =>
-      `list_bucket_facets(${facetsSql}, to_wage_bucket(${minSql}), to_wage_bucket(${MAX_HOURLY_WAGE_JPY}))`,
+    buckets: {
+      firstSql: `to_wage_bucket(${minSql})`,
+      lastSql: `to_wage_bucket(${MAX_HOURLY_WAGE_JPY})`,
+    },
   };
 }
 
@@ -20,13 +22,10 @@ export function buildJobFilter(values: unknown[], query: JobQuery): ListFilter |
   if (!search && !wage) return undefined;
 
   const { prefecture, employmentType } = query;
-  const partitions = (query.kind ? [query.kind] : jobKindSchema.options).map((kind) => {
-    const facetsSql = `ARRAY[${addParameter(values, formatFacet(kind, prefecture, employmentType))}]`;
-    return {
-      wordsSql: search?.buildIndexSql({ nameSql: 'kind', name: kind }),
-      facetsSql: wage?.buildFacetsSql(facetsSql) ?? facetsSql,
-    };
-  });
+  const partitions = (query.kind ? [query.kind] : jobKindSchema.options).map((kind) => ({
+    wordsSql: search?.buildIndexSql({ nameSql: 'kind', name: kind }),
+    facetsSql: buildFacetsSql(values, [kind, prefecture, employmentType], wage?.buckets),
+  }));
   return {
     sql: joinConditions(search?.sql, wage?.sql),
     timeColumn: 'created_at',

@@ -1,5 +1,5 @@
-import { addParameter, joinConditions } from '../../database/parameters.js';
-import { formatFacet, type ListFilter } from '../../http/filteredList/index.js';
+import { joinConditions } from '../../database/parameters.js';
+import { buildFacetsSql, type ListFilter } from '../../http/filteredList/index.js';
 import { buildSearchConditions } from '../../text/searchFilter.js';
 import { buildPriceFilter, isNarrowRange } from './prices.js';
 import { listingKindSchema, saleStatusSchema, type ListingQuery } from './schemas.js';
@@ -9,9 +9,7 @@ const PARTITION_NAME_SQL = "kind || '/' || status";
 function listPartitionNames({ kind, status }: ListingQuery): string[] {
   const kinds = kind ? [kind] : listingKindSchema.options;
   const statuses = status ? [status] : saleStatusSchema.options;
-  return kinds.flatMap((eachKind) =>
-    statuses.map((eachStatus) => formatFacet(eachKind, eachStatus)),
-  );
+  return kinds.flatMap((eachKind) => statuses.map((eachStatus) => `${eachKind}/${eachStatus}`));
 }
 
 /** The query's words and price range, on the alias `l`. `filtersSql` holds its other conditions. */
@@ -35,13 +33,10 @@ export function buildListingFilter(
   }
 
   const locationId = query.shopId ?? query.cityId;
-  const partitions = names.map((name) => {
-    const facetsSql = `ARRAY[${addParameter(values, formatFacet(name, locationId))}]`;
-    return {
-      wordsSql: buildWordsSql(name),
-      facetsSql: price?.buildFacetsSql(facetsSql) ?? facetsSql,
-    };
-  });
+  const partitions = names.map((name) => ({
+    wordsSql: buildWordsSql(name),
+    facetsSql: buildFacetsSql(values, [name, locationId], price?.buckets),
+  }));
   return {
     sql,
     parametersSql,

@@ -51,14 +51,12 @@ export function buildPriceFilter(
       l.${stated.column} BETWEEN ${minSql} AND ${maxSql}
       OR l.${stated.column} IS NULL AND l.${other.column} BETWEEN converted.min AND converted.max
     )`,
-    /** Each of the facets with each bucket that can hold a match. */
-    buildFacetsSql: (facetsSql: string) => `list_bucket_facets(
-      ${facetsSql},
-      least(
+    buckets: {
+      firstSql: `least(
         ${stated.bucketFunction}(${minSql}),
         CASE WHEN converted.min <= converted.max THEN ${other.bucketFunction}(converted.min) END
-      ),
-      greatest(${stated.bucketFunction}(${maxSql}), ${other.bucketFunction}(converted.max))
-    )`,
+      )`,
+      lastSql: `greatest(${stated.bucketFunction}(${maxSql}), ${other.bucketFunction}(converted.max))`,
+    },
   };
 }

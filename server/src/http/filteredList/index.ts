@@ -8,12 +8,8 @@ import type { FilteredList, ListFilter } from './types.js';
 import { buildWholeIndexPlanSql } from './wholeIndexPlan.js';
 import { buildWindowPlanSql } from './windowPlan.js';
 
+export { buildFacetsSql } from './facets.js';
 export type { FilteredList, ListFilter };
-
-/** The facet that `combine_facets` gives for those of `filterValues` that are defined. */
-export function formatFacet(...filterValues: (string | undefined)[]): string {
-  return filterValues.filter((value) => value !== undefined).join('/');
-}
 
 /** The `sql` for `queryPage`. */
 export function buildFilteredListSql(list: FilteredList, order: PageOrder): string {
